@@ -1,0 +1,239 @@
+"""The JSON events of the socket. docs/realtime-protocol.md describes their sequence."""
+
+from datetime import datetime
+from enum import IntEnum, StrEnum
+from typing import Annotated, Any, Literal
+
+from pydantic import BaseModel, ConfigDict, Field, TypeAdapter
+from pydantic.alias_generators import to_camel
+
+BROADCAST_KEY = "broadcast"
+BINARY_SUBPROTOCOL = "walkie.v1.binary"
+
+ChannelKey = Annotated[str, Field(min_length=1, max_length=64, pattern=r"^[\w-]+$")]
+
+
+class CloseCode(IntEnum):
+    INVALID_SESSION = 4401
+    NOT_A_MEMBER = 4403
+
+
+class FloorKind(StrEnum):
+    NORMAL = "normal"
+    BROADCAST = "broadcast"
+    ADMIN_CALL = "adminCall"
+    SOS = "sos"
+
+
+class ReleaseReason(StrEnum):
+    RELEASED = "released"
+    TIME_LIMIT = "time_limit"
+    HEARTBEAT_TIMEOUT = "heartbeat_timeout"
+    DISCONNECTED = "disconnected"
+    PREEMPTED = "preempted"
+    REVOKED = "revoked"
+
+
+class LeaveReason(StrEnum):
+    REQUESTED = "requested"
+    REPLACED = "replaced"
+    ACCESS_LOST = "access_lost"
+    SCAN_UNAVAILABLE = "scan_unavailable"
+    SESSION_ENDED = "session_ended"
+
+
+class EventModel(BaseModel):
+    model_config = ConfigDict(alias_generator=to_camel, populate_by_name=True)
+
+
+class JoinRequest(EventModel):
+    type: Literal["join"] = "join"
+    channel_key: ChannelKey
+
+
+class LeaveRequest(EventModel):
+    type: Literal["leave"] = "leave"
+    channel_key: ChannelKey
+
+
+class ScanRequest(EventModel):
+    type: Literal["scan"] = "scan"
+    channel_keys: list[ChannelKey]
+
+
+class FloorRequest(EventModel):
+    type: Literal["floor.request"] = "floor.request"
+    channel_key: ChannelKey
+    kind: Literal["normal", "sos"] = "normal"
+    request_id: Annotated[str, Field(max_length=64)] | None = None
+
+
+class FloorReleaseRequest(EventModel):
+    type: Literal["floor.release"] = "floor.release"
+    channel_key: ChannelKey
+
+
+class WatchRequest(EventModel):
+    type: Literal["watch"] = "watch"
+    topics: list[Literal["overview", "loc"]]
+
+
+class MoveAcknowledgement(EventModel):
+    type: Literal["move.ack"] = "move.ack"
+    channel_key: ChannelKey
+
+
+class HeartbeatEvent(EventModel):
+    type: Literal["heartbeat"] = "heartbeat"
+
+
+class AudioFrame(EventModel):
+    type: Literal["audio"] = "audio"
+    channel_key: ChannelKey
+    speaker_id: str | None = None
+    stream_id: int | None = None
+    seq: Annotated[int, Field(ge=0)]
+    codec: Literal["opus"] = "opus"
+    sample_rate: Literal[16000] = 16000
+    payload: str
+
+
+class ReadyEvent(EventModel):
+    type: Literal["ready"] = "ready"
+    user_id: str
+    server_time: int
+
+
+class JoinedEvent(EventModel):
+    type: Literal["joined"] = "joined"
+    channel_key: str
+    online_user_ids: list[str]
+
+
+class LeftEvent(EventModel):
+    type: Literal["left"] = "left"
+    channel_key: str
+    reason: LeaveReason
+
+
+class PresenceEvent(EventModel):
+    type: Literal["presence"] = "presence"
+    channel_key: str
+    user_id: str
+    is_online: bool
+    online_count: int
+
+
+class FloorGrantedEvent(EventModel):
+    type: Literal["floor.granted"] = "floor.granted"
+    channel_key: str
+    holder_id: str
+    stream_id: int
+    granted_at: int
+    expires_at: int
+    kind: FloorKind
+    is_own: bool = False
+    request_id: str | None = None
+
+
+class FloorBusyEvent(EventModel):
+    type: Literal["floor.busy"] = "floor.busy"
+    channel_key: str
+    holder_id: str
+    kind: FloorKind
+    request_id: str | None = None
+
+
+class FloorReleasedEvent(EventModel):
+    type: Literal["floor.released"] = "floor.released"
+    channel_key: str
+    holder_id: str
+    stream_id: int
+    reason: ReleaseReason
+    preempted_by: str | None = None
+    preempted_by_kind: FloorKind | None = None
+
+
+class LoggedTransmission(EventModel):
+    id: str
+    channel_id: str | None
+    direct_id: str | None
+    speaker_id: str | None
+    started_at: datetime
+    duration_ms: int
+    kind: Literal["normal", "broadcast", "adminCall"]
+
+
+class TransmissionLoggedEvent(EventModel):
+    type: Literal["transmission.logged"] = "transmission.logged"
+    channel_key: str
+    transmission: LoggedTransmission
+
+
+class ChannelOverview(EventModel):
+    channel_key: str
+    online_count: int
+    holder_id: str | None
+
+
+class ChannelOverviewEvent(EventModel):
+    type: Literal["overview.channels"] = "overview.channels"
+    channels: list[ChannelOverview]
+
+
+class MemberOverview(EventModel):
+    user_id: str
+    channel_key: str | None
+
+
+class MemberOverviewEvent(EventModel):
+    type: Literal["overview.members"] = "overview.members"
+    members: list[MemberOverview]
+
+
+class ErrorEvent(EventModel):
+    type: Literal["error"] = "error"
+    code: str
+    message: str
+    channel_key: str | None = None
+    request_id: str | None = None
+
+
+ClientMessage = Annotated[
+    JoinRequest
+    | LeaveRequest
+    | ScanRequest
+    | FloorRequest
+    | FloorReleaseRequest
+    | WatchRequest
+    | MoveAcknowledgement
+    | HeartbeatEvent
+    | AudioFrame,
+    Field(discriminator="type"),
+]
+
+ServerMessage = Annotated[
+    ReadyEvent
+    | JoinedEvent
+    | LeftEvent
+    | PresenceEvent
+    | FloorGrantedEvent
+    | FloorBusyEvent
+    | FloorReleasedEvent
+    | TransmissionLoggedEvent
+    | ChannelOverviewEvent
+    | MemberOverviewEvent
+    | HeartbeatEvent
+    | AudioFrame
+    | ErrorEvent,
+    Field(discriminator="type"),
+]
+
+
+def build_event_schemas() -> dict[str, Any]:
+    """Return the JSON Schema of every event, keyed by its name in the OpenAPI components."""
+    schemas: dict[str, Any] = {}
+    for name, union in (("ClientMessage", ClientMessage), ("ServerMessage", ServerMessage)):
+        schema = TypeAdapter(union).json_schema(ref_template="#/components/schemas/{model}")
+        schemas |= schema.pop("$defs") | {name: schema}
+    return schemas
