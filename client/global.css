@@ -1,0 +1,24 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+/* The rules below apply in the browser only: NativeWind compiles only class selectors for phones. */
+html {
+  background-color: var(--color-page);
+  scrollbar-color: var(--color-control) transparent;
+}
+
+html * {
+  scrollbar-width: thin;
+}
+
+html :focus-visible {
+  outline: 2px solid var(--color-accent);
+  outline-offset: 2px;
+}
+
+/* A text field shows focus on the border of its container. */
+html input:focus-visible,
+html textarea:focus-visible {
+  outline: none;
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '~/components/banner';
+import { Button } from '~/components/button';
+import { Dialog } from '~/components/dialog';
+
+/** Explains a premium feature and who can change the plan. `children` are alternatives to the feature. */
+export function LockedFeatureDialog({ isOpen, onClose, title, description, children }) {
+  const { t } = useTranslation();
+
+  return (
+    <Dialog isOpen={isOpen} onClose={onClose} icon="lock" title={title} message={description}>
+      <Banner tone="accent" icon="star" message={t('ui.locked.planHint')} />
+      {children}
+      <Button label={t('ui.locked.dismiss')} variant={children ? 'secondary' : 'primary'} onPress={onClose} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,35 @@
+import { Text as NativeText } from 'react-native';
+
+const VARIANT_CLASSES = {
+  display: 'text-[24px] leading-[30px] font-bold',
+  title: 'text-[18px] leading-[23px] font-bold',
+  heading: 'text-[16px] leading-[21px] font-bold',
+  body: 'text-[16px] leading-[22px]',
+  label: 'text-[14px] leading-[19px] font-semibold',
+  callout: 'text-[14px] leading-[20px]',
+  caption: 'text-[13px] leading-[18px]',
+  small: 'text-[12px] leading-[16px]',
+  overline: 'text-[12px] leading-[16px] font-semibold uppercase tracking-[0.5px]',
+};
+
+const TONE_CLASSES = {
+  default: 'text-default',
+  muted: 'text-muted',
+  accent: 'text-accent',
+  receiving: 'text-receiving',
+  warning: 'text-warning',
+  danger: 'text-danger',
+  onFill: 'text-on-fill',
+  onWarning: 'text-on-warning',
+};
+
+/** Text in one of the theme's sizes (`variant`) and colours (`tone`). */
+export function Text({ variant = 'body', tone = 'default', className = '', ...props }) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+      {...props}
+    />
+  );
+}

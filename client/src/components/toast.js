@@ -1,0 +1,48 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import { IconTile } from '~/components/icon-tile';
+import { Text } from '~/components/text';
+import { Touchable } from '~/components/touchable';
+import { FLOATING_SHADOW } from '~/constants/theme';
+
+const TOAST_DURATION_MS = 4000;
+
+const TONE_APPEARANCES = {
+  info: { icon: 'info', tone: 'accent' },
+  success: { icon: 'check', tone: 'receiving' },
+  warning: { icon: 'alert-triangle', tone: 'warning' },
+  error: { icon: 'alert-circle', tone: 'danger' },
+};
+
+/** One toast. Calls `onDismiss(id)` after four seconds, or on a press. */
+export function Toast({ id, message, tone = 'info', onDismiss }) {
+  const progress = useSharedValue(0);
+  const entryStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (progress.get() - 1) * 32 }],
+  }));
+
+  useEffect(() => {
+    progress.set(withSpring(1, { duration: 350, dampingRatio: 0.7 }));
+    AccessibilityInfo.announceForAccessibility(message);
+    const timerId = setTimeout(() => onDismiss(id), TOAST_DURATION_MS);
+    return () => clearTimeout(timerId);
+  }, [id, message, onDismiss, progress]);
+
+  return (
+    <Animated.View style={entryStyle}>
+      <Touchable
+        onPress={() => onDismiss(id)}
+        className="flex-row items-center gap-3 rounded-[20px] border border-line bg-bar py-2.5 pe-4 ps-2.5"
+        style={FLOATING_SHADOW}
+      >
+        <IconTile {...TONE_APPEARANCES[tone]} size={36} isRound />
+        <Text variant="label" role="alert" className="flex-1">
+          {message}
+        </Text>
+      </Touchable>
+    </Animated.View>
+  );
+}

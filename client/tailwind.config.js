@@ -1,0 +1,34 @@
+const { THEME_COLORS } = require('./src/constants/theme');
+
+function toKebabCase(name) {
+  return name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+}
+
+function createCssVariables(colors) {
+  return Object.fromEntries(
+    Object.entries(colors).map(([name, value]) => [`--color-${toKebabCase(name)}`, value]),
+  );
+}
+
+const colorNames = Object.keys(THEME_COLORS.light).map(toKebabCase);
+
+module.exports = {
+  content: ['./app/**/*.js', './src/**/*.js'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  // The theme provider sets this class at run time, so no source file is certain to contain it.
+  safelist: ['dark'],
+  theme: {
+    extend: {
+      colors: Object.fromEntries(colorNames.map((name) => [name, `var(--color-${name})`])),
+      maxWidth: { form: '640px', dialog: '600px' },
+    },
+  },
+  plugins: [
+    ({ addBase }) =>
+      addBase({
+        ':root': createCssVariables(THEME_COLORS.light),
+        '.dark:root': createCssVariables(THEME_COLORS.dark),
+      }),
+  ],
+};
