@@ -1,0 +1,27 @@
+from collections.abc import Mapping
+from dataclasses import dataclass, field
+
+from walkie.adapters.clock import Clock, SystemClock
+from walkie.adapters.file_storage import DiskFileStorage, FileStorage
+from walkie.adapters.mail_sender import MailSender, SmtpMailSender
+from walkie.adapters.sign_in_provider import SignInProvider
+from walkie.settings import Settings
+
+
+@dataclass(frozen=True, kw_only=True)
+class Adapters:
+    clock: Clock
+    file_storage: FileStorage
+    # None when SMTP is not configured: emailed codes and invites are then unavailable.
+    mail_sender: MailSender | None
+    # Providers besides the emailed code and OpenID Connect, by the name in `POST /auth/{provider}`.
+    sign_in_providers: Mapping[str, SignInProvider] = field(default_factory=dict)
+
+
+def create_adapters(settings: Settings) -> Adapters:
+    """Return the production adapters. Only entry points call this."""
+    return Adapters(
+        clock=SystemClock(),
+        file_storage=DiskFileStorage(settings.upload_directory),
+        mail_sender=SmtpMailSender(settings.smtp_host, settings) if settings.smtp_host else None,
+    )

@@ -1,0 +1,50 @@
+from collections.abc import AsyncIterator
+from contextlib import AsyncExitStack, asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from pydantic.alias_generators import to_camel
+
+from walkie.adapters import Adapters
+from walkie.context import AppContext
+from walkie.database import Database
+from walkie.routes import ROUTERS
+from walkie.routes.error_handlers import add_error_handlers
+from walkie.schemas.base import ErrorResponse
+from walkie.services.presence import EmptyPresence
+from walkie.settings import Settings
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    """Build the application. Nothing connects or starts until its lifespan begins."""
+    database = Database(settings.database_url)
+    context = AppContext(settings=settings, adapters=adapters, database=database, presence=EmptyPresence())
+
+    @asynccontextmanager
+    async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        async with AsyncExitStack() as stack:
+            stack.push_async_callback(database.close)
+            yield
+
+    app = FastAPI(
+        title="Push Talk Walkie",
+        lifespan=run_lifespan,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        # The documentation pages load their scripts from a third party.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.context = context
+    add_error_handlers(app)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.web_origins,
+        allow_methods=["*"],
+        allow_headers=["Authorization", "Content-Type"],
+        expose_headers=["Retry-After"],
+        max_age=7200,
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

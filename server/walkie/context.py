@@ -1,0 +1,21 @@
+from dataclasses import dataclass
+
+from walkie.adapters import Adapters
+from walkie.adapters.clock import Clock
+from walkie.database import Database
+from walkie.services.presence import PresenceReader
+from walkie.settings import Settings
+
+
+@dataclass(frozen=True, kw_only=True)
+class AppContext:
+    """The long-lived objects of one application, stored in `app.state.context`."""
+
+    settings: Settings
+    adapters: Adapters
+    database: Database
+    presence: PresenceReader
+
+    @property
+    def clock(self) -> Clock:
+        return self.adapters.clock

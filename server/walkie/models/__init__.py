@@ -1,0 +1,32 @@
+"""Imports every model, so that `Base.metadata` is complete for Alembic."""
+
+from walkie.models.base import Base
+from walkie.models.channel import Channel, ChannelAccess
+from walkie.models.invite import Invite
+from walkie.models.organisation import Membership, MembershipStatus, Organisation, Plan, Role
+from walkie.models.outbox import OutboxEntry, OutgoingMail
+from walkie.models.sign_in import AuthorizationRequest, ExchangeCode, SignInCode
+from walkie.models.transmission import Transmission, TransmissionKind
+from walkie.models.user import Identity, User, UserSession
+
+__all__ = [
+    "AuthorizationRequest",
+    "Base",
+    "Channel",
+    "ChannelAccess",
+    "ExchangeCode",
+    "Identity",
+    "Invite",
+    "Membership",
+    "MembershipStatus",
+    "Organisation",
+    "OutboxEntry",
+    "OutgoingMail",
+    "Plan",
+    "Role",
+    "SignInCode",
+    "Transmission",
+    "TransmissionKind",
+    "User",
+    "UserSession",
+]

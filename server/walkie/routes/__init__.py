@@ -1,0 +1,3 @@
+from walkie.routes import health
+
+ROUTERS = (health.router,)

@@ -1,0 +1,26 @@
+from typing import Literal
+
+import asyncpg
+from fastapi import APIRouter
+from sqlalchemy import select
+from sqlalchemy.exc import SQLAlchemyError
+
+from walkie.errors import DatabaseUnavailableError
+from walkie.routes.dependencies import Context
+from walkie.schemas.base import Schema
+
+router = APIRouter(tags=["health"])
+
+
+class HealthResponse(Schema):
+    status: Literal["ok"]
+
+
+@router.get("/health")
+async def get_health(context: Context) -> HealthResponse:
+    try:
+        async with context.database.begin() as session:
+            await session.execute(select(1))
+    except (OSError, SQLAlchemyError, asyncpg.PostgresError) as error:
+        raise DatabaseUnavailableError("the database does not answer") from error
+    return HealthResponse(status="ok")

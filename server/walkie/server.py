@@ -1,0 +1,29 @@
+import uvicorn
+from fastapi import FastAPI
+
+from walkie import limits
+from walkie.settings import Settings
+
+SHUTDOWN_TIMEOUT_S = 5
+
+
+def create_server_config(app: FastAPI, settings: Settings) -> uvicorn.Config:
+    """Return the Uvicorn configuration that production, development and tests share."""
+    return uvicorn.Config(
+        app,
+        host=settings.host,
+        port=settings.port,
+        ssl_certfile=settings.tls_cert_file,
+        ssl_keyfile=settings.tls_key_file,
+        forwarded_allow_ips=settings.trusted_proxies,
+        lifespan="on",
+        ws="websockets-sansio",
+        ws_max_size=limits.WEBSOCKET_MESSAGE_MAX_BYTES,
+        # Opus does not compress, and deflate doubles the memory of a connection.
+        ws_per_message_deflate=False,
+        log_config=None,
+        # Request URLs hold invite and authorization codes.
+        access_log=False,
+        server_header=False,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_S,
+    )

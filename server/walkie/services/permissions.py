@@ -1,0 +1,54 @@
+"""Who may do what. Each function takes an active membership."""
+
+from walkie.errors import ForbiddenError
+from walkie.models import Channel, Membership, Plan, Role
+
+
+def is_supervisor(membership: Membership) -> bool:
+    return membership.role in (Role.OWNER, Role.SUPERVISOR)
+
+
+def can_access_channel(membership: Membership, channel: Channel, *, has_access_row: bool) -> bool:
+    return (
+        not channel.is_private
+        or has_access_row
+        or is_supervisor(membership)
+        or channel.created_by == membership.user_id
+    )
+
+
+def can_create_channel(membership: Membership) -> bool:
+    return is_supervisor(membership) or membership.organisation.plan is Plan.FREE
+
+
+def can_manage_channel(membership: Membership, channel: Channel) -> bool:
+    return is_supervisor(membership) or channel.created_by == membership.user_id
+
+
+def require_supervisor(membership: Membership) -> None:
+    if not is_supervisor(membership):
+        raise ForbiddenError(f"role must be owner or supervisor, got {membership.role}")
+
+
+def require_owner(membership: Membership) -> None:
+    if membership.role is not Role.OWNER:
+        raise ForbiddenError(f"role must be owner, got {membership.role}")
+
+
+def require_channel_creation(membership: Membership) -> None:
+    if not can_create_channel(membership):
+        raise ForbiddenError("only a supervisor may create a channel on the premium plan")
+
+
+def require_channel_management(membership: Membership, channel: Channel) -> None:
+    if not can_manage_channel(membership, channel):
+        raise ForbiddenError(f"only its creator or a supervisor may manage channel {channel.id}")
+
+
+def require_role_management(membership: Membership, role: Role) -> None:
+    """Require the right to grant or revoke `role`, whether by invite, role change or removal."""
+    if role is Role.OWNER:
+        raise ForbiddenError("the owner role changes only by a transfer of ownership")
+    if role is Role.SUPERVISOR:
+        require_owner(membership)
+    require_supervisor(membership)
