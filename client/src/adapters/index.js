@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import axios from 'axios';
+
+import { createAppState } from './app-state';
+import { createClock } from './clock';
+import { createLocale } from './locale';
+import { createNetwork } from './network';
+import { createTokenStorage } from './token-storage';
+
+/** Builds the device's real adapters. Only entry points call this. */
+export function createAdapters() {
+  return {
+    appState: createAppState(),
+    clock: createClock(),
+    http: axios.getAdapter('xhr'),
+    locale: createLocale(),
+    network: createNetwork(),
+    storage: AsyncStorage,
+    tokenStorage: createTokenStorage(),
+  };
+}

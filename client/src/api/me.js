@@ -1,0 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useRuntime } from '~/contexts/runtime-context';
+
+/** Returns the query options for the signed-in user. */
+export function getMeQuery(api) {
+  return { queryKey: ['me'], queryFn: async () => (await api.get('/me')).data };
+}
+
+/** Queries the signed-in user. */
+export function useMe() {
+  return useQuery(getMeQuery(useRuntime().api));
+}

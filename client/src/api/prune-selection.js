@@ -1,0 +1,22 @@
+import { getSelectedChannelId, selectChannel, selectOrganisation } from '~/redux/settings-slice';
+
+/** Deselects an organisation or a channel as soon as the server's list no longer contains it. */
+export function pruneSelection({ queryClient, store }) {
+  queryClient.getQueryCache().subscribe(({ action, query }) => {
+    if (action?.type !== 'success' || action.manual) return;
+    const [resource, orgId] = query.queryKey;
+    const { selectedOrgId } = store.getState().settings;
+    const isMissing = (selectedId) => selectedId !== null && !action.data.some(({ id }) => id === selectedId);
+
+    if (resource === 'organisations' && isMissing(selectedOrgId)) {
+      store.dispatch(selectOrganisation(null));
+    }
+    if (
+      resource === 'channels' &&
+      orgId === selectedOrgId &&
+      isMissing(getSelectedChannelId(store.getState()))
+    ) {
+      store.dispatch(selectChannel({ orgId, channelId: null }));
+    }
+  });
+}

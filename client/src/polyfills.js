@@ -1,0 +1,4 @@
+import '@expo/metro-runtime';
+// Hermes has neither Intl.PluralRules (i18next) nor crypto.getRandomValues (uuid).
+import 'intl-pluralrules';
+import 'react-native-get-random-values';

@@ -1,0 +1,53 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { DEFAULT_SERVER_URL } from '~/config/environment';
+
+import { sessionEnded } from './actions';
+
+const DEVICE_DEFAULTS = {
+  serverUrl: null,
+  theme: 'system',
+  language: null,
+  talkMode: 'hold',
+  dataSaver: false,
+  tonesOn: true,
+  hapticsOn: true,
+  audioRoute: 'speaker',
+  pttKeyCode: null,
+  shareIntervalSec: 15,
+  pendingInviteCode: null,
+};
+
+// Consent to share a location is given to one organisation, so it does not carry over to the next.
+const ORGANISATION_DEFAULTS = { sharingOn: false, scanChannelIds: [] };
+
+const USER_DEFAULTS = { ...ORGANISATION_DEFAULTS, onDuty: true, selectedOrgId: null, selectedChannelIds: {} };
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: { ...DEVICE_DEFAULTS, ...USER_DEFAULTS },
+  reducers: {
+    updateSettings: (settings, { payload: patch }) => ({ ...settings, ...patch }),
+    selectOrganisation: (settings, { payload: orgId }) =>
+      orgId === settings.selectedOrgId
+        ? settings
+        : { ...settings, ...ORGANISATION_DEFAULTS, selectedOrgId: orgId },
+    selectChannel(settings, { payload: { orgId, channelId } }) {
+      settings.selectedChannelIds[orgId] = channelId;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(sessionEnded, (settings) => ({ ...settings, ...USER_DEFAULTS })),
+});
+
+export const { updateSettings, selectOrganisation, selectChannel } = settingsSlice.actions;
+
+/** Returns the selected channel's id in the selected organisation, or null. */
+export function getSelectedChannelId({ settings }) {
+  return settings.selectedChannelIds[settings.selectedOrgId] ?? null;
+}
+
+/** Returns the API's base URL, without a trailing slash. */
+export function getServerUrl({ settings }) {
+  return settings.serverUrl ?? DEFAULT_SERVER_URL;
+}

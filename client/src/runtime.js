@@ -1,0 +1,39 @@
+import { createApi } from '~/api/client';
+import { createQueryCache } from '~/api/query-cache';
+import { pruneSelection } from '~/api/prune-selection';
+import { createI18n } from '~/lang/i18n';
+import { sessionEnded } from '~/redux/actions';
+import { getServerUrl as getServerUrlSetting } from '~/redux/settings-slice';
+import { createStore } from '~/redux/store';
+import { startSessionRenewal } from '~/session/renewal';
+import { createSession } from '~/session/session';
+
+/** Builds and starts everything that works without a mounted screen. */
+export function createRuntime(adapters) {
+  const { store, persistor, rehydrated } = createStore(adapters.storage);
+  const { queryClient, restoreCache, clearCache } = createQueryCache(adapters);
+  const i18n = createI18n({ store, locale: adapters.locale });
+  const getServerUrl = () => getServerUrlSetting(store.getState());
+
+  const api = createApi({
+    http: adapters.http,
+    getServerUrl,
+    getToken: () => session.getToken(),
+    onUnauthorized: () => session.expire(),
+  });
+  const session = createSession({
+    api,
+    tokenStorage: adapters.tokenStorage,
+    getServerUrl,
+    clearUserData: () => {
+      store.dispatch(sessionEnded());
+      return clearCache();
+    },
+  });
+  const ready = Promise.all([rehydrated, restoreCache()]).then(session.restore);
+
+  const runtime = { adapters, store, persistor, queryClient, api, session, i18n, getServerUrl, ready };
+  startSessionRenewal(runtime);
+  pruneSelection(runtime);
+  return runtime;
+}

@@ -1,0 +1,121 @@
+import { getMeQuery } from '~/api/me';
+import { updateSettings } from '~/redux/settings-slice';
+import { createRuntime } from '~/runtime';
+import { RENEWAL_INTERVAL_MS, RENEWAL_RETRY_DELAY_MS } from '~/session/renewal';
+import { SESSION_STORAGE_KEY } from '~/session/session';
+
+import { dropConnection, refuse } from '../fakes/http';
+import { createTestRuntime, TOKEN } from '../helpers/create-test-runtime';
+import { buildUser, USER_ID } from '../helpers/fixtures';
+
+const PERSIST_THROTTLE_MS = 2000;
+
+const flushWrites = () => jest.advanceTimersByTimeAsync(PERSIST_THROTTLE_MS);
+
+async function restartApp(adapters) {
+  await flushWrites();
+  const runtime = createRuntime(adapters);
+  await runtime.ready;
+  return runtime;
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test('sends the stored token as a bearer header', async () => {
+  const { runtime, http } = await createTestRuntime();
+
+  await runtime.api.get('/me');
+
+  expect(http.getRequests('GET /me')[0].headers.Authorization).toBe(`Bearer ${TOKEN}`);
+});
+
+test('keeps a sign-in across a restart', async () => {
+  const { runtime, adapters } = await createTestRuntime({ isSignedIn: false });
+  await runtime.session.signIn(TOKEN);
+
+  const restarted = await restartApp(adapters);
+
+  expect(restarted.session.getSnapshot()).toEqual({ status: 'signedIn', userId: USER_ID });
+});
+
+test('keeps cached data across a restart although its last refetch failed', async () => {
+  const { runtime, adapters, http } = await createTestRuntime();
+  await runtime.queryClient.fetchQuery(getMeQuery(runtime.api));
+  http.setRoutes({ 'GET /me': dropConnection });
+  await runtime.queryClient.prefetchQuery({ ...getMeQuery(runtime.api), staleTime: 0, retry: false });
+
+  const restarted = await restartApp(adapters);
+
+  expect(restarted.queryClient.getQueryData(['me'])).toEqual(buildUser());
+});
+
+test('a 401 erases the token, the cached data and the settings of that user', async () => {
+  const { runtime, adapters, http } = await createTestRuntime({
+    settings: { sharingOn: true, theme: 'dark' },
+  });
+  await runtime.queryClient.fetchQuery(getMeQuery(runtime.api));
+  await flushWrites();
+  http.setRoutes({ 'GET /orgs': refuse(401, 'unauthorized') });
+
+  await expect(runtime.api.get('/orgs')).rejects.toMatchObject({ status: 401 });
+  await flushWrites();
+
+  expect(runtime.session.getSnapshot().status).toBe('signedOut');
+  expect(await adapters.tokenStorage.getItem(SESSION_STORAGE_KEY)).toBeNull();
+  expect(String(await adapters.storage.getItem('walkie.queries'))).not.toContain(USER_ID);
+  expect(runtime.store.getState().settings).toMatchObject({
+    selectedOrgId: null,
+    sharingOn: false,
+    theme: 'dark',
+  });
+});
+
+test('a 401 for an earlier token leaves the current session alone', async () => {
+  const { runtime } = await createTestRuntime({ routes: { 'GET /orgs': refuse(401, 'unauthorized') } });
+
+  await runtime.api.get('/orgs', { headers: { Authorization: 'Bearer earlier' } }).catch(() => {});
+
+  expect(runtime.session.getSnapshot().status).toBe('signedIn');
+});
+
+test('signs out without a connection', async () => {
+  const { runtime, http } = await createTestRuntime({ routes: { 'POST /auth/sign-out': dropConnection } });
+
+  await runtime.session.signOut();
+
+  expect(runtime.session.getSnapshot().status).toBe('signedOut');
+  expect(http.getRequests('POST /auth/sign-out')[0].headers.Authorization).toBe(`Bearer ${TOKEN}`);
+});
+
+test('does not use a token that another server issued', async () => {
+  const { runtime, adapters } = await createTestRuntime();
+  runtime.store.dispatch(updateSettings({ serverUrl: 'https://other.example.com' }));
+
+  const restarted = await restartApp(adapters);
+
+  expect(restarted.session.getToken()).toBeNull();
+});
+
+test.each([
+  ['after the renewal interval', { token: TOKEN }, RENEWAL_INTERVAL_MS],
+  ['soon after a failed renewal', dropConnection, RENEWAL_RETRY_DELAY_MS],
+])('renews the token %s', async (_, firstResponse, delayMs) => {
+  const { runtime, adapters, http } = await createTestRuntime({
+    routes: { 'POST /auth/refresh': firstResponse },
+  });
+  await flushWrites();
+  http.setRoutes({ 'POST /auth/refresh': { token: 'renewed' } });
+
+  adapters.clock.advance(delayMs);
+  await flushWrites();
+
+  expect(runtime.session.getToken()).toBe('renewed');
+});
+
+test('a renewal that finishes after sign-out does not restore the session', async () => {
+  const { runtime, adapters } = await createTestRuntime();
+
+  await Promise.all([runtime.session.renewToken(), runtime.session.signOut()]);
+
+  expect(await adapters.tokenStorage.getItem(SESSION_STORAGE_KEY)).toBeNull();
+});
