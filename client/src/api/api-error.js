@@ -2,12 +2,12 @@ export const NETWORK_ERROR_CODE = 'network_error';
 
 /** A failed request. `status` is null when the server did not answer. */
 export class ApiError extends Error {
-  constructor({ code, message, status = null, details = [] }) {
+  constructor({ code, message, status = null, fields = [] }) {
     super(message);
     this.name = 'ApiError';
     this.code = code;
     this.status = status;
-    this.details = details;
+    this.fields = fields;
   }
 }
 

@@ -21,7 +21,7 @@ function convertToApiError({ response, message }) {
 }
 
 function pickErrorFields(body) {
-  return body?.code ? { code: body.code, message: body.message, details: body.details } : {};
+  return body?.code ? { code: body.code, message: body.message, fields: body.fields } : {};
 }
 
 /** Creates the app's axios instance. Every failure rejects with an `ApiError`. */

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useRuntime } from '~/contexts/runtime-context';
+import { useSession } from '~/hooks/use-session';
 
 /** Returns the query options for the signed-in user. */
 export function getMeQuery(api) {
@@ -9,5 +10,6 @@ export function getMeQuery(api) {
 
 /** Queries the signed-in user. */
 export function useMe() {
-  return useQuery(getMeQuery(useRuntime().api));
+  const { status } = useSession();
+  return useQuery({ ...getMeQuery(useRuntime().api), enabled: status === 'signedIn' });
 }

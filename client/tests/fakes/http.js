@@ -1,9 +1,9 @@
 import { AxiosError } from 'axios';
 
 /** Returns a route handler that answers with the server's error body. */
-export function refuse(status, code, details) {
+export function refuse(status, code, fields) {
   return () => {
-    throw Object.assign(new Error(code), { response: { status, data: { code, message: code, details } } });
+    throw Object.assign(new Error(code), { response: { status, data: { code, message: code, fields } } });
   };
 }
 

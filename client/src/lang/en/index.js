@@ -1,1 +1,9 @@
+export { default as account } from './account.json';
+export { default as admin } from './admin.json';
+export { default as channels } from './channels.json';
 export { default as errors } from './errors.json';
+export { default as organisations } from './organisations.json';
+export { default as privacy } from './privacy.json';
+export { default as signIn } from './sign-in.json';
+export { default as ui } from './ui.json';
+export { default as validation } from './validation.json';

@@ -1,0 +1,23 @@
+import { Redirect } from 'expo-router';
+import { useSelector } from 'react-redux';
+
+import { useOrganisations } from '~/api/organisations';
+import { PageStack } from '~/components/navigation/page-stack';
+import { PendingScreen } from '~/components/navigation/pending-screen';
+import { OrganisationContext } from '~/contexts/organisation-context';
+
+/** Requires a selected organisation, and remounts its screens when the user switches to another. */
+export default function OrganisationLayout() {
+  const selectedOrgId = useSelector((state) => state.settings.selectedOrgId);
+  const organisationsQuery = useOrganisations();
+  const organisation = organisationsQuery.data?.find(({ id }) => id === selectedOrgId);
+
+  if (selectedOrgId && !organisationsQuery.data) return <PendingScreen query={organisationsQuery} />;
+  if (!organisation) return <Redirect href="/organisations" />;
+
+  return (
+    <OrganisationContext key={organisation.id} value={organisation}>
+      <PageStack />
+    </OrganisationContext>
+  );
+}

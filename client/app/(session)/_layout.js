@@ -1,0 +1,17 @@
+import { Redirect } from 'expo-router';
+
+import { useMe } from '~/api/me';
+import { PageStack } from '~/components/navigation/page-stack';
+import { PendingScreen } from '~/components/navigation/pending-screen';
+import { useSession } from '~/hooks/use-session';
+
+/** Requires a signed-in user who has set up a profile. */
+export default function SessionLayout() {
+  const { status } = useSession();
+  const meQuery = useMe();
+
+  if (status !== 'signedIn') return <Redirect href="/sign-in" />;
+  if (!meQuery.data) return <PendingScreen query={meQuery} />;
+  if (meQuery.data.displayName === null) return <Redirect href="/profile-setup" />;
+  return <PageStack />;
+}
