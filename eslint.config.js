@@ -114,7 +114,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.mjs', '**/*config.js', 'client/{plugins,tests}/**', 'client/modules/*/tests/**'],
+    files: ['**/*.mjs', 'e2e/**', '**/*config.js', 'client/{plugins,tests}/**', 'client/modules/*/tests/**'],
     languageOptions: { globals: globals.node },
   },
   {

@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { VIEWPORTS } from './support/viewports.js';
+
+export default defineConfig({
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 20_000,
+    viewport: VIEWPORTS.phone,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'specs', testDir: 'specs' },
+    { name: 'build', testDir: 'build' },
+    { name: 'scenes', testDir: 'scenes', testMatch: '*.scenes.js', timeout: 240_000 },
+  ],
+});
