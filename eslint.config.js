@@ -11,6 +11,9 @@ const CLIENT_LAYERS = [
   ['src/config', 'src/constants', 'src/utils'],
 ].map((layer) => layer.map((directory) => `./client/${directory}`));
 
+/** The query hooks in `src/api` read their dependencies from these modules of the layer above. */
+const API_HOOK_DEPENDENCIES = ['./runtime-context.js', './organisation-context.js', './use-session.js'];
+
 const IMPORT_ZONES = [
   {
     target: './client',
@@ -22,11 +25,14 @@ const IMPORT_ZONES = [
     from: './client/src/adapters',
     message: 'Only entry points construct adapters. Read them from the runtime.',
   },
-  ...CLIENT_LAYERS.slice(1).map((layer, index) => ({
-    target: layer,
-    from: CLIENT_LAYERS.slice(0, index + 1).flat(),
-    message: 'A layer must not import from a higher layer. See docs/architecture.md.',
-  })),
+  ...CLIENT_LAYERS.slice(1).flatMap((layer, index) =>
+    layer.map((target) => ({
+      target,
+      from: CLIENT_LAYERS.slice(0, index + 1).flat(),
+      except: target === './client/src/api' ? API_HOOK_DEPENDENCIES : [],
+      message: 'A layer must not import from a higher layer. See docs/architecture.md.',
+    })),
+  ),
 ];
 
 /** Device capabilities and vendor SDKs. The negated Expo packages only render UI, on every platform. */
