@@ -1,0 +1,119 @@
+import { createSilence, FRAME_MS, SAMPLES_PER_MS } from './audio-format';
+import { decodeOrConceal } from './packet-decoding';
+import { getRms } from './signal-level';
+
+/** Audio handed to the device survives a busy JavaScript thread, but can no longer be skipped. */
+const MAX_DEVICE_QUEUE_MS = 140;
+/** Concealment starts when the device has less than this left. */
+const UNDERRUN_THRESHOLD_MS = 8;
+const MAX_CONCEALED_FRAMES = 5;
+/** After a stall, the oldest packets beyond this delay are skipped. */
+const MAX_DELAY_MS = 300;
+const TRANSIT_WINDOW_LENGTH = 100;
+const ADJUSTMENT_INTERVAL_MESSAGES = 10;
+/** Smaller differences from the target are within the resolution of the audio clock. */
+const ADJUSTMENT_THRESHOLD_MS = 10;
+/** A frame this far below the recent peak is a pause, whatever the background noise. */
+const PAUSE_RMS_RATIO = 0.1;
+const PEAK_DECAY_PER_FRAME = 0.995;
+
+/**
+ * Schedules the packets of one stream. It has no timer: `push` follows the network and `pull` the audio
+ * clock. `queuedMs` is always the unplayed audio in the output device. Delay grows by concealment and
+ * shrinks by shortening pauses.
+ * @param {{decoder: import('./adapter-types').OpusDecoder, estimator: object}} dependencies
+ */
+export function createJitterBuffer({ decoder, estimator }) {
+  /** `null` stands for a packet that the server dropped. */
+  const pendingPackets = [];
+  const recentTransitsMs = [];
+  let recentDelaysMs = [];
+  let nextSeq = null;
+  let isPlaying = false;
+  let isEnded = false;
+  let hasUnderrun = false;
+  let concealedRunLength = 0;
+  let excessMs = 0;
+  let peakRms = 0;
+
+  /** Returns how much later this message is than the fastest recent one. */
+  function measureLatenessMs(seq, nowMs) {
+    const transitMs = nowMs - seq * FRAME_MS;
+    recentTransitsMs.push(transitMs);
+    if (recentTransitsMs.length > TRANSIT_WINDOW_LENGTH) recentTransitsMs.shift();
+    return transitMs - Math.min(...recentTransitsMs);
+  }
+
+  function updateExcess(delayMs) {
+    recentDelaysMs.push(delayMs);
+    if (recentDelaysMs.length < ADJUSTMENT_INTERVAL_MESSAGES) return;
+    const differenceMs = Math.min(...recentDelaysMs) - estimator.getTargetMs();
+    excessMs = differenceMs >= ADJUSTMENT_THRESHOLD_MS ? differenceMs : 0;
+    recentDelaysMs = [];
+  }
+
+  function skipBacklog(queuedMs) {
+    const keptCount = Math.max(1, Math.floor((MAX_DELAY_MS - queuedMs) / FRAME_MS));
+    if (pendingPackets.length > keptCount) pendingPackets.splice(0, pendingPackets.length - keptCount);
+  }
+
+  function push({ seq, packets, nowMs, queuedMs }) {
+    if (nextSeq !== null && seq < nextSeq) return;
+    const missingCount = nextSeq === null ? 0 : seq - nextSeq;
+    const concealCount = Math.min(missingCount, MAX_CONCEALED_FRAMES) - concealedRunLength;
+    for (let index = 0; index < concealCount; index += 1) pendingPackets.push(null);
+
+    const latenessMs = measureLatenessMs(seq, nowMs);
+    estimator.record(latenessMs);
+    updateExcess(queuedMs + pendingPackets.length * FRAME_MS + latenessMs);
+
+    pendingPackets.push(...packets);
+    nextSeq = seq + packets.length;
+    concealedRunLength = 0;
+    // A backlog without an underrun is the speech from before the grant, which must not be clipped.
+    if (hasUnderrun) skipBacklog(queuedMs);
+  }
+
+  function shortenPause(frame) {
+    const rms = getRms(frame);
+    peakRms = Math.max(rms, peakRms * PEAK_DECAY_PER_FRAME);
+    if (excessMs === 0 || rms > peakRms * PAUSE_RMS_RATIO) return frame;
+    const removedMs = Math.min(excessMs, FRAME_MS);
+    excessMs -= removedMs;
+    return frame.subarray(Math.round(removedMs * SAMPLES_PER_MS));
+  }
+
+  function concealUnderrun(queuedMs) {
+    if (!isPlaying || isEnded || queuedMs >= UNDERRUN_THRESHOLD_MS) return null;
+    hasUnderrun = true;
+    excessMs = 0;
+    if (concealedRunLength === MAX_CONCEALED_FRAMES) {
+      isPlaying = false;
+      return null;
+    }
+    concealedRunLength += 1;
+    return decoder.conceal();
+  }
+
+  /** Returns the next samples for the device, or `null` when it needs none now. */
+  function pull(queuedMs) {
+    if (!isPlaying && pendingPackets.length > 0) {
+      isPlaying = true;
+      const leadIn = createSilence(Math.max(0, estimator.getTargetMs() - queuedMs));
+      if (leadIn.length > 0) return leadIn;
+    }
+    if (queuedMs >= MAX_DEVICE_QUEUE_MS && !isEnded) return null;
+    while (pendingPackets.length > 0) {
+      const samples = shortenPause(decodeOrConceal(decoder, pendingPackets.shift()));
+      if (samples.length > 0) return samples;
+    }
+    return concealUnderrun(queuedMs);
+  }
+
+  /** Marks the end of the stream: `pull` then returns all remaining audio and conceals nothing. */
+  function end() {
+    isEnded = true;
+  }
+
+  return { push, pull, end };
+}
