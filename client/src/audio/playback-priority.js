@@ -16,7 +16,8 @@ export function isUrgent(priority) {
 /** Returns the stream to play from `streams`, which are in start order. The earlier one wins a tie. */
 export function selectStream(streams, selection) {
   return streams.reduce(
-    (best, stream) => (!best || getPriority(stream, selection) < getPriority(best, selection) ? stream : best),
+    (best, stream) =>
+      !best || getPriority(stream, selection) < getPriority(best, selection) ? stream : best,
     null,
   );
 }

@@ -43,13 +43,14 @@ export function createReceiver({ player, clock, state, cues, canPlay, onStreamEn
     setCurrent(next);
   }
 
-  function startStream({ streamId, channelKey, holderId, kind }) {
+  function startStream({ streamId, channelKey, holderId, kind, grantedAt }) {
     if (streamsById.has(streamId)) return;
     streamsById.set(streamId, {
       streamId,
       channelKey,
       speakerId: holderId,
       kind,
+      grantedAt,
       startedAtMs: clock.now(),
       packets: [],
       isMissed: false,
@@ -111,5 +112,14 @@ export function createReceiver({ player, clock, state, cues, canPlay, onStreamEn
     history.clear();
   }
 
-  return { startStream, pushMessage, endStreams, refresh, playRecording, playReplay, stopReplay, clearReplays };
+  return {
+    startStream,
+    pushMessage,
+    endStreams,
+    refresh,
+    playRecording,
+    playReplay,
+    stopReplay,
+    clearReplays,
+  };
 }

@@ -7,11 +7,11 @@ export function createReplayHistory(state) {
   const packetsBySummaryId = new Map();
   let lastId = 0;
 
-  function add({ channelKey, speakerId, kind, startedAtMs, isMissed, packets }) {
+  function add({ channelKey, speakerId, kind, grantedAt, startedAtMs, isMissed, packets }) {
     lastId += 1;
     const durationMs = packets.length * FRAME_MS;
     const replays = [
-      { id: lastId, channelKey, speakerId, kind, startedAtMs, durationMs, isMissed },
+      { id: lastId, channelKey, speakerId, kind, grantedAt, startedAtMs, durationMs, isMissed },
       ...state.get().replays,
     ];
     packetsBySummaryId.set(lastId, packets);
@@ -26,7 +26,9 @@ export function createReplayHistory(state) {
 
   function markHeard(id) {
     const { replays } = state.get();
-    state.update({ replays: replays.map((replay) => (replay.id === id ? { ...replay, isMissed: false } : replay)) });
+    state.update({
+      replays: replays.map((replay) => (replay.id === id ? { ...replay, isMissed: false } : replay)),
+    });
   }
 
   function clear() {

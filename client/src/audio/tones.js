@@ -36,7 +36,8 @@ function synthesiseTone({ gain, notes }) {
 
 /** Returns the samples of the tone `name`. The array is shared, so callers must not modify it. */
 export function getTone(name) {
-  if (!(name in TONES)) throw new RangeError(`name must be one of ${Object.keys(TONES).join(', ')}, got ${name}`);
+  if (!(name in TONES))
+    throw new RangeError(`name must be one of ${Object.keys(TONES).join(', ')}, got ${name}`);
   if (!samplesByName.has(name)) samplesByName.set(name, synthesiseTone(TONES[name]));
   return samplesByName.get(name);
 }

@@ -14,7 +14,7 @@ function omitKey(object, key) {
  * Returns the snapshot fields that a server event changes: who is online and who is talking.
  * @param {import('./radio-state').RadioSnapshot} snapshot
  */
-export function getActivityPatch(snapshot, event) {
+export function getActivityPatch(snapshot, event, nowMs) {
   const { channelKey } = event;
   const getOtherKeys = () => snapshot.joinedChannelKeys.filter((key) => key !== channelKey);
   switch (event.type) {
@@ -36,7 +36,8 @@ export function getActivityPatch(snapshot, event) {
       return { presence: { ...snapshot.presence, [channelKey]: userIds } };
     }
     case 'floor.granted': {
-      const floor = { holderId: event.holderId, kind: event.kind, isOwn: event.isOwn };
+      const { holderId, kind, isOwn, grantedAt } = event;
+      const floor = { holderId, kind, isOwn, grantedAt, startedAtMs: nowMs };
       return { floors: { ...snapshot.floors, [channelKey]: floor } };
     }
     case 'floor.released':

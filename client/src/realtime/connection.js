@@ -63,6 +63,7 @@ export function createConnection({ socketFactory, clock, random, onStatus, onEve
   }
 
   function replaceSocket() {
+    if (status === 'idle') return;
     attemptIndex = 0;
     openSocket();
     if (status === 'online') setStatus('offline');
@@ -90,7 +91,11 @@ export function createConnection({ socketFactory, clock, random, onStatus, onEve
 
   function openSocket() {
     closeSocket();
-    socket = socketFactory.open({ url: endpoint.url, token: endpoint.getToken(), protocols: [BINARY_SUBPROTOCOL] });
+    socket = socketFactory.open({
+      url: endpoint.url,
+      token: endpoint.getToken(),
+      protocols: [BINARY_SUBPROTOCOL],
+    });
     socket.binaryType = 'arraybuffer';
     socket.onmessage = handleMessage;
     socket.onclose = handleClose;
@@ -120,7 +125,7 @@ export function createConnection({ socketFactory, clock, random, onStatus, onEve
     if (status === 'online') {
       sendHeartbeat();
       responseTimeout.start(replaceSocket, PROBE_TIMEOUT_MS);
-    } else if (status === 'offline') {
+    } else {
       replaceSocket();
     }
   }
@@ -147,5 +152,14 @@ export function createConnection({ socketFactory, clock, random, onStatus, onEve
     setStatus('idle');
   }
 
-  return { connect, disconnect, probe, sendEvent, sendMessage, sendHeartbeat, measureRoundTripMs };
+  return {
+    connect,
+    disconnect,
+    probe,
+    replaceSocket,
+    sendEvent,
+    sendMessage,
+    sendHeartbeat,
+    measureRoundTripMs,
+  };
 }

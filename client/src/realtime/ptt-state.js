@@ -13,7 +13,7 @@ import { BROADCAST_KEY } from './radio-state';
  * @property {string | null} userId Who made the channel busy, or who pre-empted.
  * @property {string | null} code The server's error code, for `refused`.
  * @property {boolean} isLatched
- * @property {number | null} startedAtMs
+ * @property {number | null} startedAtMs When the own or the speaker's transmission began on this device.
  * @property {number | null} endsAtMs
  */
 
@@ -54,7 +54,7 @@ export function getPttState(snapshot, channelKey = snapshot.targetChannelKey) {
     userId: notice?.userId ?? null,
     code: notice?.code ?? null,
     isLatched: transmit?.isLatched ?? false,
-    startedAtMs: transmit?.startedAtMs ?? null,
+    startedAtMs: (transmit ?? floor)?.startedAtMs ?? null,
     endsAtMs: transmit?.endsAtMs ?? null,
   };
 }

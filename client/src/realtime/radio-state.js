@@ -25,7 +25,8 @@ import { createEmitter } from '~/utils/emitter';
  * @property {string} channelKey
  * @property {string} speakerId
  * @property {FloorKind} kind
- * @property {number} startedAtMs
+ * @property {number} grantedAt On the server's clock, like `startedAt` of the logged Transmission.
+ * @property {number} startedAtMs On the device's clock.
  * @property {number} durationMs
  * @property {boolean} isMissed True when some of it was not played.
  *
@@ -43,7 +44,8 @@ import { createEmitter } from '~/utils/emitter';
  * @property {Notice | null} notice
  * @property {{channelKey: string | null, speakerId: string | null, kind: FloorKind, isReplay: boolean,
  *   replayId: number | null} | null} receiving What is being played.
- * @property {Record<string, {holderId: string, kind: FloorKind, isOwn: boolean}>} floors By joined key.
+ * @property {Record<string, {holderId: string, kind: FloorKind, isOwn: boolean, grantedAt: number,
+ *   startedAtMs: number}>} floors By joined key.
  * @property {Record<string, string[]>} presence Online user ids, by joined key.
  * @property {Record<string, {onlineCount: number, holderId: string | null}>} overview By channel key,
  *   while the `overview` topic is watched.

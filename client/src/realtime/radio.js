@@ -91,11 +91,17 @@ export function createRadio(adapters, { random = Math.random } = {}) {
   function updateSubscriptions() {
     const { selectedChannelKey, directChannelKey, isOnDuty } = state.get();
     const topics = isForeground ? [...new Set([...topicWatchers].map(({ topic }) => topic))].sort() : [];
-    if (!isOnDuty) return subscriptions.setDesired({ channelKey: null, directKey: null, scanKeys: [], topics });
+    if (!isOnDuty)
+      return subscriptions.setDesired({ channelKey: null, directKey: null, scanKeys: [], topics });
     // The floor needs a subscription, so a transmission's channel stands in for the selected one until it ends.
     const subscribedKeys = [null, BROADCAST_KEY, directChannelKey, ...config.scanChannelKeys];
     const channelKey = subscribedKeys.includes(transmitChannelKey) ? selectedChannelKey : transmitChannelKey;
-    subscriptions.setDesired({ channelKey, directKey: directChannelKey, scanKeys: config.scanChannelKeys, topics });
+    subscriptions.setDesired({
+      channelKey,
+      directKey: directChannelKey,
+      scanKeys: config.scanChannelKeys,
+      topics,
+    });
   }
 
   function handleStatus(status, previousStatus) {
@@ -115,7 +121,7 @@ export function createRadio(adapters, { random = Math.random } = {}) {
   }
 
   function handleEvent(event) {
-    state.update(getActivityPatch(state.get(), event));
+    state.update(getActivityPatch(state.get(), event, clock.now()));
     transmitter.handleEvent(event);
     if (event.type === 'floor.granted' && !event.isOwn) {
       receiver.startStream(event);
@@ -188,7 +194,8 @@ export function createRadio(adapters, { random = Math.random } = {}) {
   /** Joins an active direct session and makes it the default target; `null` leaves it. */
   function setDirectSession(session) {
     const { directChannelKey } = state.get();
-    if (directChannelKey !== session?.id && transmitter.getChannelKey() === directChannelKey) transmitter.abort();
+    if (directChannelKey !== session?.id && transmitter.getChannelKey() === directChannelKey)
+      transmitter.abort();
     updateSelection({ directChannelKey: session?.id ?? null });
   }
 
@@ -207,7 +214,13 @@ export function createRadio(adapters, { random = Math.random } = {}) {
   async function startMicrophoneTest() {
     transmitter.abort();
     microphoneTest?.stop();
-    microphoneTest = recordMicrophoneTest({ capture, codec, clock, profile: getProfile(), onLevel: levels.emit });
+    microphoneTest = recordMicrophoneTest({
+      capture,
+      codec,
+      clock,
+      profile: getProfile(),
+      onLevel: levels.emit,
+    });
     const { packets, peakLevel } = await microphoneTest.result;
     receiver.playRecording({ id: null, channelKey: null, speakerId: null, kind: 'normal', packets });
     return { peakLevel };
@@ -219,7 +232,7 @@ export function createRadio(adapters, { random = Math.random } = {}) {
   }
 
   state.subscribe(handleStateChange);
-  network.subscribe(connection.probe);
+  network.subscribe((isOnline) => (isOnline ? connection.probe() : connection.replaceSocket()));
   appState.subscribe(handleAppState);
 
   return {

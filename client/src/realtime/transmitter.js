@@ -41,7 +41,12 @@ export function createTransmitter(dependencies) {
     const transmit = { ...IDLE_TRANSMIT, phase: 'requesting', channelKey, source, isLatched };
     if (press === attempt.press && attempt.stream) {
       const { startedAtMs, endsAtMs } = attempt.grant;
-      Object.assign(transmit, { phase: 'transmitting', startedAtMs, endsAtMs, isEndingSoon: attempt.hasWarned });
+      Object.assign(transmit, {
+        phase: 'transmitting',
+        startedAtMs,
+        endsAtMs,
+        isEndingSoon: attempt.hasWarned,
+      });
     }
     state.update({ transmit });
   }
@@ -143,6 +148,11 @@ export function createTransmitter(dependencies) {
     }, FLOOR_REQUEST_TIMEOUT_MS);
   }
 
+  function handlePermission(permission) {
+    if (permission === 'granted') requestFloor();
+    else endAttempt({ reason: 'microphoneFailed' });
+  }
+
   function beginAttempt(press) {
     attempt = {
       press,
@@ -160,7 +170,7 @@ export function createTransmitter(dependencies) {
     noticeTimeout.cancel();
     state.update({ notice: null });
     if (state.get().microphonePermission === 'granted') requestFloor();
-    else requestPermission().then(bindToAttempt((result) => (result === 'granted' ? requestFloor() : abort())));
+    else requestPermission().then(bindToAttempt(handlePermission));
     publishState();
   }
 
@@ -224,7 +234,8 @@ export function createTransmitter(dependencies) {
       }
     } else if (event.requestId === attempt.requestId) {
       if (event.type === 'floor.granted') handleGrant(event);
-      else if (event.type === 'floor.busy') endAttempt({ reason: 'busy', userId: event.holderId, kind: event.kind });
+      else if (event.type === 'floor.busy')
+        endAttempt({ reason: 'busy', userId: event.holderId, kind: event.kind });
       else if (event.type === 'error') endAttempt({ reason: 'refused', code: event.code });
     }
   }
