@@ -5,6 +5,7 @@ import { createAppState } from './app-state';
 import { createClock } from './clock';
 import { createLocale } from './locale';
 import { createNetwork } from './network';
+import { createSocketFactory } from './socket';
 import { createTokenStorage } from './token-storage';
 
 /** Builds the device's real adapters. Only entry points call this. */
@@ -15,6 +16,7 @@ export function createAdapters() {
     http: axios.getAdapter('xhr'),
     locale: createLocale(),
     network: createNetwork(),
+    socket: createSocketFactory(),
     storage: AsyncStorage,
     tokenStorage: createTokenStorage(),
   };
