@@ -1,0 +1,19 @@
+import { Stack } from 'expo-router';
+
+import { RideView } from '~/components/talk/ride-view';
+import { useKeepAwake } from '~/hooks/use-keep-awake';
+import { useSelectedChannel } from '~/hooks/use-selected-channel';
+import { navigateBack } from '~/utils/navigate-back';
+
+export default function RideScreen() {
+  const channel = useSelectedChannel();
+  useKeepAwake();
+
+  return (
+    <>
+      {/* A glove that slides during a hold must not swipe the screen away. */}
+      <Stack.Screen options={{ gestureEnabled: false, animation: 'fade' }} />
+      <RideView channel={channel} onExit={() => navigateBack('/')} />
+    </>
+  );
+}

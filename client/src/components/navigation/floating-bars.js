@@ -1,0 +1,54 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TabList } from '~/components/navigation/tab-list';
+import { TalkBar } from '~/components/talk/talk-bar';
+import { FLOATING_SHADOW, PAGE_PADDING } from '~/constants/theme';
+import { useTheme } from '~/contexts/theme-context';
+import { useIsWide } from '~/hooks/use-is-wide';
+import { useSelectedChannel } from '~/hooks/use-selected-channel';
+import { useTabs } from '~/hooks/use-tabs';
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', start: 0, end: 0, bottom: 0, pointerEvents: 'box-none' },
+  scrim: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});
+
+/** The talk bar and, on phones, the tab bar. Reports the height that they cover to `onHeightChange`. */
+export function FloatingBars({ onHeightChange }) {
+  const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
+  const isWide = useIsWide();
+  const { activeTab } = useTabs();
+  const channel = useSelectedChannel();
+  const hasTalkBar = Boolean(channel) && !(isWide && activeTab?.hasTalkPane);
+  const hasBars = hasTalkBar || !isWide;
+
+  return (
+    <View style={styles.container} onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}>
+      {hasBars && !activeTab?.isFullBleed ? (
+        <LinearGradient
+          colors={[`${colors.page}00`, colors.page]}
+          locations={[0, 0.4]}
+          style={styles.scrim}
+        />
+      ) : null}
+      {hasBars ? (
+        <View
+          className="w-full max-w-form gap-2 self-center px-3"
+          style={{ marginBottom: Math.max(insets.bottom, PAGE_PADDING) }}
+        >
+          {hasTalkBar ? <TalkBar channel={channel} /> : null}
+          {isWide ? null : (
+            <TabList
+              className="h-16 flex-row rounded-[28px] bg-bar p-1.5"
+              itemClassName="flex-1"
+              style={FLOATING_SHADOW}
+            />
+          )}
+        </View>
+      ) : null}
+    </View>
+  );
+}

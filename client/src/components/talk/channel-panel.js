@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useChannelMembers } from '~/api/channel-members';
+import { Card } from '~/components/card';
+import { SegmentedControl } from '~/components/segmented-control';
+import { ChannelMemberList } from '~/components/talk/channel-member-list';
+import { PanelQueryState } from '~/components/talk/panel-query-state';
+import { RecentList } from '~/components/talk/recent-list';
+
+/** The talk screen's Recent and Members lists. */
+export function ChannelPanel({ channelId }) {
+  const { t } = useTranslation();
+  const [listName, setListName] = useState('recent');
+  const membersQuery = useChannelMembers(channelId);
+  const membersLabel = membersQuery.data
+    ? t('talk.members.titleWithTotal', { total: membersQuery.data.length })
+    : t('talk.members.title');
+
+  return (
+    <Card className="flex-1 overflow-hidden">
+      <View className="px-2 pb-1 pt-2">
+        <SegmentedControl
+          label={t('talk.panelLabel')}
+          value={listName}
+          onChange={setListName}
+          options={[
+            { value: 'recent', label: t('talk.recent.title') },
+            { value: 'members', label: membersLabel },
+          ]}
+        />
+      </View>
+      {listName === 'recent' ? (
+        <RecentList channelId={channelId} />
+      ) : (
+        <PanelQueryState query={membersQuery}>
+          {(members) => <ChannelMemberList channelId={channelId} members={members} />}
+        </PanelQueryState>
+      )}
+    </Card>
+  );
+}

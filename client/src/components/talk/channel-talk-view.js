@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useTransmissions } from '~/api/transmissions';
+import { Header } from '~/components/header';
+import { Screen } from '~/components/screen';
+import { ChannelPanel } from '~/components/talk/channel-panel';
+import { TalkControl } from '~/components/talk/talk-control';
+import { TalkPane } from '~/components/talk/talk-pane';
+import { useReplayControl } from '~/components/talk/use-replay-control';
+import { useBottomInset } from '~/hooks/use-bottom-inset';
+import { useChannelActivity } from '~/hooks/use-channel-activity';
+import { useNow } from '~/hooks/use-now';
+import { useSpeaker } from '~/hooks/use-speaker';
+import { formatRelativeTime } from '~/utils/format-time';
+
+function useLastTransmissionText(channelId) {
+  const { t } = useTranslation();
+  const transmission = useTransmissions(channelId).data?.[0];
+  const { name } = useSpeaker(transmission?.speakerId);
+  const nowMs = useNow(15_000);
+
+  if (!transmission) return t('talk.status.ready');
+  return t('talk.status.last', { name, age: formatRelativeTime(transmission.startedAt, nowMs, t) });
+}
+
+/** The talk screen of `channel`. Without `backHref` it is the pane beside the channel list. */
+export function ChannelTalkView({ channel, backHref }) {
+  const { t } = useTranslation();
+  const bottomInset = useBottomInset();
+  const { onlineCount = channel.onlineCount } = useChannelActivity(channel.id);
+  const replayControl = useReplayControl(channel.id);
+  const lastTransmissionText = useLastTransmissionText(channel.id);
+  const subtitle = channel.isPrivate
+    ? t('talk.onlinePrivate', { count: onlineCount })
+    : t('talk.online', { count: onlineCount });
+
+  return (
+    <Screen
+      scroll={false}
+      width="full"
+      header={<Header title={channel.name} subtitle={subtitle} backHref={backHref} />}
+    >
+      <View className="flex-1" style={{ paddingBottom: bottomInset }}>
+        <TalkPane
+          channelKey={channel.id}
+          listenerCount={Math.max(0, onlineCount - 1)}
+          idleDetail={lastTransmissionText}
+          panel={<ChannelPanel channelId={channel.id} />}
+          controls={
+            <>
+              <TalkControl {...replayControl} />
+              <TalkControl
+                icon="maximize"
+                label={t('talk.control.rideMode')}
+                onPress={() => router.navigate('/ride')}
+              />
+            </>
+          }
+        />
+      </View>
+    </Screen>
+  );
+}

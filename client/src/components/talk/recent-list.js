@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { useTransmissions } from '~/api/transmissions';
+import { PanelMessage } from '~/components/talk/panel-message';
+import { PanelQueryState } from '~/components/talk/panel-query-state';
+import { TransmissionRow } from '~/components/talk/transmission-row';
+import { useNow } from '~/hooks/use-now';
+import { useReplays } from '~/hooks/use-replays';
+
+function findReplay(replays, { speakerId, startedAt }) {
+  return replays.find(
+    (replay) => replay.speakerId === speakerId && replay.grantedAt === Date.parse(startedAt),
+  );
+}
+
+/** The last transmissions of a channel, newest first. */
+export function RecentList({ channelId }) {
+  const { t } = useTranslation();
+  const query = useTransmissions(channelId);
+  const replays = useReplays(channelId);
+  const nowMs = useNow(60_000);
+
+  return (
+    <PanelQueryState
+      query={query}
+      isEmpty={(transmissions) => transmissions.length === 0}
+      empty={<PanelMessage title={t('talk.recent.emptyTitle')} hint={t('talk.recent.emptyHint')} />}
+    >
+      {(transmissions) => (
+        <ScrollView tabIndex={0} contentContainerClassName="pb-1">
+          {transmissions.map((transmission) => (
+            <TransmissionRow
+              key={transmission.id}
+              transmission={transmission}
+              replay={findReplay(replays, transmission)}
+              hasReplayColumn={replays.length > 0}
+              nowMs={nowMs}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </PanelQueryState>
+  );
+}

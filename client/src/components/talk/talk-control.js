@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+
+import { Icon } from '~/components/icon';
+import { Text } from '~/components/text';
+import { Touchable } from '~/components/touchable';
+
+/** A round, labelled button in the row under the PTT button. */
+export function TalkControl({ icon, label, isActive = false, ...props }) {
+  return (
+    <Touchable className="min-w-[72px] shrink items-center gap-1 rounded-2xl" {...props}>
+      <View
+        className={`h-12 w-12 items-center justify-center rounded-full ${isActive ? 'bg-tint' : 'bg-card'}`}
+      >
+        <Icon name={icon} tone={isActive ? 'accent' : 'default'} />
+      </View>
+      <Text variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

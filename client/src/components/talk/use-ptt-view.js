@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { getPttAppearance } from '~/components/talk/ptt-appearance';
+import { getButtonLabel, getExplanation, isSpeakerShown } from '~/components/talk/ptt-text';
+import { usePttState } from '~/hooks/use-ptt-state';
+import { useRadio } from '~/hooks/use-radio';
+import { useSettings } from '~/hooks/use-settings';
+import { useSpeaker } from '~/hooks/use-speaker';
+
+/**
+ * Returns the PTT state of `channelKey` with its appearance and its words, so that every surface agrees.
+ * `speaker` is who is being heard, or null. `summary` is the whole state in one line.
+ */
+export function usePttView(channelKey) {
+  const { t } = useTranslation();
+  const { talkMode } = useSettings();
+  const ptt = usePttState(channelKey);
+  const isReplay = useRadio((radio) => radio.receiving?.isReplay ?? false);
+  const otherMember = useSpeaker(ptt.state === 'preempted' ? ptt.userId : ptt.speakerId);
+  const appearance = getPttAppearance(ptt.state);
+  const speaker = isSpeakerShown(ptt) ? otherMember : null;
+  const explanation = getExplanation(ptt, { t, otherName: otherMember.name });
+
+  function getSummary() {
+    if (appearance.isOnAir) return t('talk.status.transmitting');
+    if (ptt.state === 'busy') return t('talk.button.busy');
+    if (speaker && isReplay) return t('talk.status.replayOf', { name: speaker.name });
+    if (speaker) return t('talk.status.speakerTalking', { name: speaker.name });
+    return explanation?.title ?? t('talk.status.clear');
+  }
+
+  return {
+    ...ptt,
+    ...appearance,
+    isReplay,
+    speaker,
+    explanation,
+    label: getButtonLabel(ptt, { t, talkMode }),
+    summary: getSummary(),
+  };
+}

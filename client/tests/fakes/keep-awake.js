@@ -1,0 +1,3 @@
+export function createFakeKeepAwake() {
+  return { activate: jest.fn(async () => {}), deactivate: jest.fn(async () => {}) };
+}
