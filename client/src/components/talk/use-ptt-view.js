@@ -14,8 +14,10 @@ import { useSpeaker } from '~/hooks/use-speaker';
 export function usePttView(channelKey) {
   const { t } = useTranslation();
   const { talkMode } = useSettings();
-  const ptt = usePttState(channelKey);
-  const isReplay = useRadio((radio) => radio.receiving?.isReplay ?? false);
+  const livePtt = usePttState(channelKey);
+  const replaySpeakerId = useRadio(({ receiving }) => (receiving?.isReplay ? receiving.speakerId : null));
+  const isReplay = livePtt.state === 'idle' && Boolean(replaySpeakerId);
+  const ptt = isReplay ? { ...livePtt, state: 'receiving', speakerId: replaySpeakerId } : livePtt;
   const otherMember = useSpeaker(ptt.state === 'preempted' ? ptt.userId : ptt.speakerId);
   const appearance = getPttAppearance(ptt.state);
   const speaker = isSpeakerShown(ptt) ? otherMember : null;
