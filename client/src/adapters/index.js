@@ -3,6 +3,7 @@ import axios from 'axios';
 
 import { createAppState } from './app-state';
 import { createClock } from './clock';
+import { createKeepAwake } from './keep-awake';
 import { createLocale } from './locale';
 import { createNetwork } from './network';
 import { createSocketFactory } from './socket';
@@ -14,6 +15,7 @@ export function createAdapters() {
     appState: createAppState(),
     clock: createClock(),
     http: axios.getAdapter('xhr'),
+    keepAwake: createKeepAwake(),
     locale: createLocale(),
     network: createNetwork(),
     socket: createSocketFactory(),

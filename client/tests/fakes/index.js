@@ -4,6 +4,7 @@ import { createFakeClock } from './clock';
 import { createFakeCodec } from './codec';
 import { createFakeHaptics } from './haptics';
 import { createFakeHttp } from './http';
+import { createFakeKeepAwake } from './keep-awake';
 import { createFakeMicrophone } from './microphone';
 import { createFakeNetwork } from './network';
 import { createFakePlayback } from './playback';
@@ -19,6 +20,7 @@ export function createFakeAdapters() {
     codec: createFakeCodec(),
     haptics: createFakeHaptics(),
     http: createFakeHttp(),
+    keepAwake: createFakeKeepAwake(),
     locale: { getLanguageCodes: () => ['en'] },
     microphone: createFakeMicrophone(),
     network: createFakeNetwork(),

@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import { useSelector } from 'react-redux';
 
 import { useOrganisations } from '~/api/organisations';
+import { NavigationFrame } from '~/components/navigation/navigation-frame';
 import { PageStack } from '~/components/navigation/page-stack';
 import { PendingScreen } from '~/components/navigation/pending-screen';
 import { OrganisationContext } from '~/contexts/organisation-context';
@@ -17,7 +18,9 @@ export default function OrganisationLayout() {
 
   return (
     <OrganisationContext key={organisation.id} value={organisation}>
-      <PageStack />
+      <NavigationFrame>
+        <PageStack />
+      </NavigationFrame>
     </OrganisationContext>
   );
 }

@@ -22,14 +22,31 @@ export function AccountSection() {
         <SettingsRow
           icon="briefcase"
           label={organisation.name}
-          description={isOwner(organisation) ? t('settings.organisation.ownerDescription') : t('settings.organisation.memberDescription')}
+          description={
+            isOwner(organisation)
+              ? t('settings.organisation.ownerDescription')
+              : t('settings.organisation.memberDescription')
+          }
           onPress={() => router.navigate('/organisation')}
         />
-        <SettingsRow icon="repeat" label={t('settings.organisation.switch')} onPress={() => router.navigate('/organisations')} />
+        <SettingsRow
+          icon="repeat"
+          label={t('settings.organisation.switch')}
+          onPress={() => router.navigate('/organisations')}
+        />
       </Section>
       <Section title={t('settings.account.title')}>
-        <SettingsRow icon="user" label={t('settings.account.data')} description={t('settings.account.dataDescription')} onPress={() => router.navigate('/account')} />
-        <SettingsRow icon="shield" label={t('settings.account.privacy')} onPress={() => router.navigate('/privacy')} />
+        <SettingsRow
+          icon="user"
+          label={t('settings.account.data')}
+          description={t('settings.account.dataDescription')}
+          onPress={() => router.navigate('/account')}
+        />
+        <SettingsRow
+          icon="shield"
+          label={t('settings.account.privacy')}
+          onPress={() => router.navigate('/privacy')}
+        />
         <SettingsRow icon="log-out" label={t('account.signOut')} onPress={() => setIsSignOutOpen(true)} />
       </Section>
       <ConfirmDialog

@@ -18,7 +18,12 @@ export function DisplaySection() {
         icon="sun"
         label={t('settings.theme.label')}
         options={[
-          { value: 'system', icon: 'smartphone', label: t('settings.automatic'), description: t('settings.followsDevice') },
+          {
+            value: 'system',
+            icon: 'smartphone',
+            label: t('settings.automatic'),
+            description: t('settings.followsDevice'),
+          },
           { value: 'light', icon: 'sun', label: t('settings.theme.light') },
           { value: 'dark', icon: 'moon', label: t('settings.theme.dark') },
         ]}
@@ -27,7 +32,10 @@ export function DisplaySection() {
         name="language"
         icon="globe"
         label={t('settings.language.label')}
-        options={[{ value: null, label: t('settings.automatic'), description: t('settings.followsDevice') }, ...languageOptions]}
+        options={[
+          { value: null, label: t('settings.automatic'), description: t('settings.followsDevice') },
+          ...languageOptions,
+        ]}
       />
     </Section>
   );

@@ -13,7 +13,14 @@ export function SettingPicker({ name, icon, label, options }) {
   return (
     <>
       <SettingsRow icon={icon} label={label} value={selectedOption?.label} onPress={() => setIsOpen(true)} />
-      <OptionPicker isOpen={isOpen} onClose={() => setIsOpen(false)} title={label} options={options} value={value} onChange={setValue} />
+      <OptionPicker
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={label}
+        options={options}
+        value={value}
+        onChange={setValue}
+      />
     </>
   );
 }

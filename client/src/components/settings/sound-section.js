@@ -10,11 +10,26 @@ export function SoundSection() {
 
   return (
     <Section title={t('settings.sound')}>
-      <SettingSwitch name="tonesOn" icon="music" label={t('settings.tones.label')} description={t('settings.tones.description')} />
+      <SettingSwitch
+        name="tonesOn"
+        icon="music"
+        label={t('settings.tones.label')}
+        description={t('settings.tones.description')}
+      />
       {Platform.OS === 'web' ? null : (
-        <SettingSwitch name="hapticsOn" icon="smartphone" label={t('settings.haptics.label')} description={t('settings.haptics.description')} />
+        <SettingSwitch
+          name="hapticsOn"
+          icon="smartphone"
+          label={t('settings.haptics.label')}
+          description={t('settings.haptics.description')}
+        />
       )}
-      <SettingSwitch name="dataSaver" icon="bar-chart" label={t('settings.dataSaver.label')} description={t('settings.dataSaver.description')} />
+      <SettingSwitch
+        name="dataSaver"
+        icon="bar-chart"
+        label={t('settings.dataSaver.label')}
+        description={t('settings.dataSaver.description')}
+      />
     </Section>
   );
 }

@@ -6,13 +6,10 @@ import { Header } from '~/components/header';
 import { QueryState } from '~/components/query-state';
 import { Screen } from '~/components/screen';
 import { ChannelTalkView } from '~/components/talk/channel-talk-view';
-import { ChannelsSplitView } from '~/components/talk/channels-split-view';
 import { useChannelRoute } from '~/hooks/use-channel-route';
-import { useIsWide } from '~/hooks/use-is-wide';
 
 export default function TalkScreen() {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const { query, channel } = useChannelRoute();
 
   if (!channel) {
@@ -37,7 +34,7 @@ export default function TalkScreen() {
     <>
       {/* Since iOS 26 a swipe anywhere goes back, which would cancel a hold when the thumb slides. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
-      {isWide ? <ChannelsSplitView /> : <ChannelTalkView channel={channel} backHref="/" />}
+      <ChannelTalkView channel={channel} backHref="/" />
     </>
   );
 }
