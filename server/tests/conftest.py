@@ -7,6 +7,7 @@ from tests.support.clock import ManualClock
 from tests.support.database import create_temporary_database, delete_all_rows
 from tests.support.factories import create_team
 from tests.support.server import RunningServer
+from tests.support.sockets import SocketFactory
 from walkie.adapters import create_adapters
 from walkie.migration import migrate_database
 from walkie.models import Plan
@@ -60,6 +61,13 @@ async def server(settings, adapters):
     await running_server.start()
     yield running_server
     await running_server.close()
+
+
+@pytest.fixture
+async def sockets(server):
+    factory = SocketFactory(server)
+    yield factory
+    factory.close()
 
 
 @pytest.fixture

@@ -1,5 +1,6 @@
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
+from typing import Any
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -8,25 +9,38 @@ from pydantic.alias_generators import to_camel
 from walkie.adapters import Adapters
 from walkie.context import AppContext
 from walkie.database import Database
+from walkie.realtime import endpoint
+from walkie.realtime.events import build_event_schemas
+from walkie.realtime.runtime import RealtimeRuntime
 from walkie.routes import ROUTERS
 from walkie.routes.error_handlers import add_error_handlers
 from walkie.schemas.base import ErrorResponse
-from walkie.services.presence import EmptyPresence
 from walkie.settings import Settings
+
+
+class Application(FastAPI):
+    def openapi(self) -> dict[str, Any]:
+        """Add the socket's events, which no route mentions, so that the app's types include them."""
+        document = super().openapi()
+        document["components"]["schemas"] = build_event_schemas() | document["components"]["schemas"]
+        return document
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     """Build the application. Nothing connects or starts until its lifespan begins."""
     database = Database(settings.database_url)
-    context = AppContext(settings=settings, adapters=adapters, database=database, presence=EmptyPresence())
+    realtime = RealtimeRuntime(database=database, clock=adapters.clock)
+    context = AppContext(settings=settings, adapters=adapters, database=database, presence=realtime.hub)
 
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         async with AsyncExitStack() as stack:
             stack.push_async_callback(database.close)
+            await realtime.start()
+            stack.push_async_callback(realtime.stop)
             yield
 
-    app = FastAPI(
+    app = Application(
         title="Push Talk Walkie",
         lifespan=run_lifespan,
         generate_unique_id_function=lambda route: to_camel(route.name),
@@ -36,6 +50,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         redoc_url=None,
     )
     app.state.context = context
+    app.state.realtime = realtime
     add_error_handlers(app)
     app.add_middleware(
         CORSMiddleware,
@@ -47,4 +62,5 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     )
     for router in ROUTERS:
         app.include_router(router)
+    app.include_router(endpoint.router)
     return app

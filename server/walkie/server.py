@@ -2,9 +2,12 @@ import uvicorn
 from fastapi import FastAPI
 
 from walkie import limits
+from walkie.realtime.uvicorn_protocol import RelayProtocol
 from walkie.settings import Settings
 
 SHUTDOWN_TIMEOUT_S = 5
+# Below the 60 s idle timeout of common proxies, and rare enough for a phone's data budget.
+WEBSOCKET_PING_INTERVAL_S = 50
 
 
 def create_server_config(app: FastAPI, settings: Settings) -> uvicorn.Config:
@@ -17,7 +20,8 @@ def create_server_config(app: FastAPI, settings: Settings) -> uvicorn.Config:
         ssl_keyfile=settings.tls_key_file,
         forwarded_allow_ips=settings.trusted_proxies,
         lifespan="on",
-        ws="websockets-sansio",
+        ws=RelayProtocol,
+        ws_ping_interval=WEBSOCKET_PING_INTERVAL_S,
         ws_max_size=limits.WEBSOCKET_MESSAGE_MAX_BYTES,
         # Opus does not compress, and deflate doubles the memory of a connection.
         ws_per_message_deflate=False,

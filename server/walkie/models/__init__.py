@@ -2,6 +2,8 @@
 
 from walkie.models.base import Base
 from walkie.models.channel import Channel, ChannelAccess
+from walkie.models.direct_session import DirectSession, DirectSessionKind, DirectSessionState
+from walkie.models.dispatch import MissedBroadcast, PendingMove
 from walkie.models.invite import Invite
 from walkie.models.organisation import Membership, MembershipStatus, Organisation, Plan, Role
 from walkie.models.outbox import OutboxEntry, OutgoingMail
@@ -14,14 +16,19 @@ __all__ = [
     "Base",
     "Channel",
     "ChannelAccess",
+    "DirectSession",
+    "DirectSessionKind",
+    "DirectSessionState",
     "ExchangeCode",
     "Identity",
     "Invite",
     "Membership",
     "MembershipStatus",
+    "MissedBroadcast",
     "Organisation",
     "OutboxEntry",
     "OutgoingMail",
+    "PendingMove",
     "Plan",
     "Role",
     "SignInCode",

@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from walkie.models.base import Base, create_enum_type, generate_id
@@ -18,11 +18,16 @@ class Transmission(Base):
     __table_args__ = (
         CheckConstraint("duration_ms >= 0", name="duration_is_not_negative"),
         Index(None, "channel_id", "started_at"),
+        Index(None, "direct_id", "started_at"),
+        Index(
+            "ix_transmissions_broadcasts", "org_id", "started_at", postgresql_where=text("kind = 'broadcast'")
+        ),
     )
 
     id: Mapped[str] = mapped_column(primary_key=True, default=lambda: generate_id("tx"))
     org_id: Mapped[str] = mapped_column(ForeignKey("organisations.id", ondelete="CASCADE"), index=True)
     channel_id: Mapped[str | None] = mapped_column(ForeignKey("channels.id", ondelete="CASCADE"))
+    direct_id: Mapped[str | None] = mapped_column(ForeignKey("direct_sessions.id", ondelete="SET NULL"))
     # Deleting the speaker's account anonymises the row.
     speaker_id: Mapped[str | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
     started_at: Mapped[datetime]

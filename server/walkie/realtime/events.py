@@ -4,16 +4,20 @@ from datetime import datetime
 from enum import IntEnum, StrEnum
 from typing import Annotated, Any, Literal
 
-from pydantic import BaseModel, ConfigDict, Field, TypeAdapter
-from pydantic.alias_generators import to_camel
+from pydantic import Field, TypeAdapter
+
+from walkie.models import TransmissionKind
+from walkie.schemas.base import Identifier, Schema
+from walkie.schemas.broadcasts import BroadcastReportEvent, MissedBroadcastsEvent
+from walkie.schemas.channel_moves import ChannelMovedEvent
+from walkie.schemas.direct_sessions import DirectStateEvent
 
 BROADCAST_KEY = "broadcast"
 BINARY_SUBPROTOCOL = "walkie.v1.binary"
 
-ChannelKey = Annotated[str, Field(min_length=1, max_length=64, pattern=r"^[\w-]+$")]
-
 
 class CloseCode(IntEnum):
+    TRY_AGAIN_LATER = 1013
     INVALID_SESSION = 4401
     NOT_A_MEMBER = 4403
 
@@ -42,81 +46,77 @@ class LeaveReason(StrEnum):
     SESSION_ENDED = "session_ended"
 
 
-class EventModel(BaseModel):
-    model_config = ConfigDict(alias_generator=to_camel, populate_by_name=True)
-
-
-class JoinRequest(EventModel):
+class JoinRequest(Schema):
     type: Literal["join"] = "join"
-    channel_key: ChannelKey
+    channel_key: Identifier
 
 
-class LeaveRequest(EventModel):
+class LeaveRequest(Schema):
     type: Literal["leave"] = "leave"
-    channel_key: ChannelKey
+    channel_key: Identifier
 
 
-class ScanRequest(EventModel):
+class ScanRequest(Schema):
     type: Literal["scan"] = "scan"
-    channel_keys: list[ChannelKey]
+    channel_keys: list[Identifier]
 
 
-class FloorRequest(EventModel):
+class FloorRequest(Schema):
     type: Literal["floor.request"] = "floor.request"
-    channel_key: ChannelKey
+    channel_key: Identifier
     kind: Literal["normal", "sos"] = "normal"
     request_id: Annotated[str, Field(max_length=64)] | None = None
 
 
-class FloorReleaseRequest(EventModel):
+class FloorReleaseRequest(Schema):
     type: Literal["floor.release"] = "floor.release"
-    channel_key: ChannelKey
+    channel_key: Identifier
 
 
-class WatchRequest(EventModel):
+class WatchRequest(Schema):
     type: Literal["watch"] = "watch"
     topics: list[Literal["overview", "loc"]]
 
 
-class MoveAcknowledgement(EventModel):
+class MoveAcknowledgement(Schema):
     type: Literal["move.ack"] = "move.ack"
-    channel_key: ChannelKey
+    channel_key: Identifier
 
 
-class HeartbeatEvent(EventModel):
+class HeartbeatEvent(Schema):
     type: Literal["heartbeat"] = "heartbeat"
 
 
-class AudioFrame(EventModel):
+class AudioFrame(Schema):
     type: Literal["audio"] = "audio"
-    channel_key: ChannelKey
+    channel_key: Identifier
     speaker_id: str | None = None
     stream_id: int | None = None
-    seq: Annotated[int, Field(ge=0)]
+    seq: Annotated[int, Field(ge=0, lt=2**32)]
     codec: Literal["opus"] = "opus"
     sample_rate: Literal[16000] = 16000
     payload: str
 
 
-class ReadyEvent(EventModel):
+class ReadyEvent(Schema):
     type: Literal["ready"] = "ready"
     user_id: str
     server_time: int
 
 
-class JoinedEvent(EventModel):
+class JoinedEvent(Schema):
     type: Literal["joined"] = "joined"
     channel_key: str
     online_user_ids: list[str]
 
 
-class LeftEvent(EventModel):
+class LeftEvent(Schema):
     type: Literal["left"] = "left"
     channel_key: str
     reason: LeaveReason
 
 
-class PresenceEvent(EventModel):
+class PresenceEvent(Schema):
     type: Literal["presence"] = "presence"
     channel_key: str
     user_id: str
@@ -124,7 +124,7 @@ class PresenceEvent(EventModel):
     online_count: int
 
 
-class FloorGrantedEvent(EventModel):
+class FloorGrantedEvent(Schema):
     type: Literal["floor.granted"] = "floor.granted"
     channel_key: str
     holder_id: str
@@ -136,7 +136,7 @@ class FloorGrantedEvent(EventModel):
     request_id: str | None = None
 
 
-class FloorBusyEvent(EventModel):
+class FloorBusyEvent(Schema):
     type: Literal["floor.busy"] = "floor.busy"
     channel_key: str
     holder_id: str
@@ -144,7 +144,7 @@ class FloorBusyEvent(EventModel):
     request_id: str | None = None
 
 
-class FloorReleasedEvent(EventModel):
+class FloorReleasedEvent(Schema):
     type: Literal["floor.released"] = "floor.released"
     channel_key: str
     holder_id: str
@@ -154,44 +154,49 @@ class FloorReleasedEvent(EventModel):
     preempted_by_kind: FloorKind | None = None
 
 
-class LoggedTransmission(EventModel):
+class LoggedTransmission(Schema):
     id: str
     channel_id: str | None
     direct_id: str | None
     speaker_id: str | None
     started_at: datetime
     duration_ms: int
-    kind: Literal["normal", "broadcast", "adminCall"]
+    kind: TransmissionKind
 
 
-class TransmissionLoggedEvent(EventModel):
+class TransmissionLoggedEvent(Schema):
     type: Literal["transmission.logged"] = "transmission.logged"
     channel_key: str
     transmission: LoggedTransmission
 
 
-class ChannelOverview(EventModel):
+class ChannelOverview(Schema):
     channel_key: str
     online_count: int
     holder_id: str | None
 
 
-class ChannelOverviewEvent(EventModel):
+class ChannelOverviewEvent(Schema):
     type: Literal["overview.channels"] = "overview.channels"
     channels: list[ChannelOverview]
 
 
-class MemberOverview(EventModel):
+class MemberOverview(Schema):
     user_id: str
     channel_key: str | None
 
 
-class MemberOverviewEvent(EventModel):
+class MemberOverviewEvent(Schema):
     type: Literal["overview.members"] = "overview.members"
     members: list[MemberOverview]
 
 
-class ErrorEvent(EventModel):
+class ResourceChangedEvent(Schema):
+    type: Literal["resource.changed"] = "resource.changed"
+    resource: str
+
+
+class ErrorEvent(Schema):
     type: Literal["error"] = "error"
     code: str
     message: str
@@ -223,6 +228,11 @@ ServerMessage = Annotated[
     | TransmissionLoggedEvent
     | ChannelOverviewEvent
     | MemberOverviewEvent
+    | ResourceChangedEvent
+    | DirectStateEvent
+    | ChannelMovedEvent
+    | BroadcastReportEvent
+    | MissedBroadcastsEvent
     | HeartbeatEvent
     | AudioFrame
     | ErrorEvent,

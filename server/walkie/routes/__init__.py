@@ -1,3 +1,7 @@
-from walkie.routes import health
+from walkie.routes import channel_moves, direct_sessions, health
 
-ROUTERS = (health.router,)
+ROUTERS = (
+    health.router,
+    channel_moves.router,
+    direct_sessions.router,
+)

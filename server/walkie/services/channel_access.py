@@ -45,20 +45,3 @@ async def get_accessible_channel(session: AsyncSession, *, channel_id: str, user
         if membership and permissions.can_access_channel(membership, channel, has_access_row=has_access_row):
             return MemberChannel(channel, membership)
     raise ChannelNotFoundError(f"channel {channel_id} does not exist or is not accessible")
-
-
-async def get_accessible_channel_ids(session: AsyncSession, *, org_id: str) -> dict[str, frozenset[str]]:
-    """Return the ids of the accessible channels by user id, for every active member of the organisation."""
-    channels = (await session.scalars(select(Channel).where(Channel.org_id == org_id))).all()
-    access_rows = await session.scalars(select(ChannelAccess).join(Channel).where(Channel.org_id == org_id))
-    grants = {(row.channel_id, row.user_id) for row in access_rows}
-    return {
-        membership.user_id: frozenset(
-            channel.id
-            for channel in channels
-            if permissions.can_access_channel(
-                membership, channel, has_access_row=(channel.id, membership.user_id) in grants
-            )
-        )
-        for membership in await memberships.list_active_memberships(session, org_id=org_id)
-    }

@@ -29,6 +29,8 @@ class ClientEvent:
     user_ids: tuple[str, ...] | None = None
     # When set, only the sockets that watch this topic receive the event.
     topic: str | None = None
+    # When set, only the subscribers of this key receive the event.
+    channel_key: str | None = None
 
 
 DomainEvent = AccessChanged | SessionsRevoked | ClientEvent
@@ -53,4 +55,6 @@ def queue_resource_change(
 ) -> None:
     """Tell clients to fetch `resources` again."""
     for resource in resources:
-        queue_event(session, ClientEvent({"type": "resource.changed", "resource": resource}, org_id, user_ids))
+        queue_event(
+            session, ClientEvent({"type": "resource.changed", "resource": resource}, org_id, user_ids)
+        )

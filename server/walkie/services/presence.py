@@ -15,11 +15,3 @@ class PresenceReader(Protocol):
 
     async def get_channel_presence(self, org_id: str) -> Mapping[str, ChannelPresence]:
         """Return the subscribers and floor holder by channel id. Channels without subscribers may be absent."""
-
-
-class EmptyPresence:
-    async def get_online_user_ids(self, org_id: str) -> Set[str]:
-        return frozenset()
-
-    async def get_channel_presence(self, org_id: str) -> Mapping[str, ChannelPresence]:
-        return {}

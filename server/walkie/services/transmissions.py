@@ -14,6 +14,7 @@ async def record_transmission(
     *,
     org_id: str,
     channel_id: str | None,
+    direct_id: str | None = None,
     speaker_id: str,
     started_at: datetime,
     duration_ms: int,
@@ -23,6 +24,7 @@ async def record_transmission(
     transmission = Transmission(
         org_id=org_id,
         channel_id=channel_id,
+        direct_id=direct_id,
         speaker_id=await session.scalar(
             select(User.id).where(User.id == speaker_id).with_for_update(read=True, key_share=True)
         ),
@@ -46,7 +48,9 @@ async def list_channel_transmissions(session: AsyncSession, *, channel_id: str) 
     return (await session.scalars(query)).all()
 
 
-async def get_last_transmissions(session: AsyncSession, *, channel_ids: Sequence[str]) -> dict[str, Transmission]:
+async def get_last_transmissions(
+    session: AsyncSession, *, channel_ids: Sequence[str]
+) -> dict[str, Transmission]:
     """Return the newest transmission by channel id, with one index look-up per channel."""
     newest = (
         select(Transmission)
@@ -57,6 +61,8 @@ async def get_last_transmissions(session: AsyncSession, *, channel_ids: Sequence
     )
     transmission = aliased(Transmission, newest)
     rows = await session.execute(
-        select(Channel.id, transmission).join_from(Channel, transmission, true()).where(Channel.id.in_(channel_ids))
+        select(Channel.id, transmission)
+        .join_from(Channel, transmission, true())
+        .where(Channel.id.in_(channel_ids))
     )
     return {row[0]: row[1] for row in rows}

@@ -1,0 +1,84 @@
+"""The `/ws` route."""
+
+import re
+from contextlib import suppress
+
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+
+from walkie.context import AppContext
+from walkie.errors import DomainError, NotAMemberError
+from walkie.realtime import handshake
+from walkie.realtime.codec import build_text_frame
+from walkie.realtime.connection import Connection
+from walkie.realtime.dispatcher import Dispatcher
+from walkie.realtime.errors import build_error_event
+from walkie.realtime.events import BINARY_SUBPROTOCOL
+from walkie.realtime.frame_writer import FrameWriter
+from walkie.realtime.runtime import RealtimeRuntime
+from walkie.realtime.service_events import ServiceQueue
+from walkie.realtime.uvicorn_protocol import get_relay_protocol
+from walkie.schemas.base import IDENTIFIER_PATTERN
+from walkie.services import sessions
+
+router = APIRouter()
+
+
+@router.websocket("/ws")
+async def serve_socket(websocket: WebSocket) -> None:
+    context: AppContext = websocket.app.state.context
+    realtime: RealtimeRuntime = websocket.app.state.realtime
+    protocol = get_relay_protocol(websocket.scope)
+    await websocket.accept(handshake.select_subprotocol(websocket.scope["subprotocols"]))
+    if protocol.transport.is_closing():
+        return
+    writer = FrameWriter(protocol.transport)
+    try:
+        connection = await _authenticate_socket(websocket, writer, context=context, realtime=realtime)
+        async with realtime.hub.admit_connection(connection) as entry:
+            services = ServiceQueue(connection, context=context, tasks=realtime.tasks)
+            services.queue_pending_events()
+            dispatcher = Dispatcher(
+                connection, entry, clock=context.clock, on_service_event=services.queue_event
+            )
+            protocol.on_binary_message = dispatcher.handle_binary
+            await _receive_messages(websocket, dispatcher)
+    except DomainError as error:
+        await _close_socket(websocket, writer, error)
+    finally:
+        protocol.on_binary_message = None
+
+
+async def _authenticate_socket(
+    websocket: WebSocket, writer: FrameWriter, *, context: AppContext, realtime: RealtimeRuntime
+) -> Connection:
+    subprotocols = websocket.scope["subprotocols"]
+    token = handshake.get_token(websocket.headers.get("authorization"), subprotocols)
+    async with context.database.begin() as session:
+        user_session = await sessions.authenticate_token(
+            session, token=token, secret=context.settings.session_secret, now=context.clock.get_time()
+        )
+    org_id = websocket.query_params.get("orgId", "")
+    if not re.fullmatch(IDENTIFIER_PATTERN, org_id):
+        raise NotAMemberError("query parameter orgId must be an organisation id")
+    return Connection(
+        org_id=org_id,
+        user_id=user_session.user_id,
+        session_id=user_session.id,
+        is_binary=BINARY_SUBPROTOCOL in subprotocols,
+        writer=writer,
+        close_socket=lambda error: realtime.tasks.start_task(_close_socket(websocket, writer, error)),
+    )
+
+
+async def _receive_messages(websocket: WebSocket, dispatcher: Dispatcher) -> None:
+    while (message := await websocket.receive())["type"] == "websocket.receive":
+        if "text" in message:
+            await dispatcher.handle_text(message["text"])
+        else:
+            dispatcher.handle_binary(message["bytes"])
+
+
+async def _close_socket(websocket: WebSocket, writer: FrameWriter, error: DomainError) -> None:
+    writer.write_control(build_text_frame(build_error_event(error)))
+    with suppress(WebSocketDisconnect):
+        await websocket.close(handshake.get_close_code(error), error.code)

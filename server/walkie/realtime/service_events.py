@@ -1,0 +1,92 @@
+"""Socket events that services answer from the database, off the audio path."""
+
+import asyncio
+from collections.abc import Awaitable, Callable, Sequence
+from typing import Any
+
+import structlog
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from walkie import limits
+from walkie.context import AppContext
+from walkie.errors import DomainError, RateLimitedError
+from walkie.models import Membership
+from walkie.realtime import events
+from walkie.realtime.connection import Connection
+from walkie.realtime.errors import InternalError, build_error_event
+from walkie.realtime.tasks import BackgroundTasks
+from walkie.schemas.base import Schema
+from walkie.services import broadcasts, channel_moves, direct_sessions, memberships
+
+# Both kinds of function run in a transaction, and return the events to send back once it has committed.
+EventHandler = Callable[[AppContext, AsyncSession, Membership, Any], Awaitable[Sequence[Schema]]]
+PendingEventLoader = Callable[[AsyncSession, Membership], Awaitable[Sequence[Schema]]]
+
+logger = structlog.get_logger()
+
+
+async def _acknowledge_move(
+    context: AppContext, session: AsyncSession, membership: Membership, event: events.MoveAcknowledgement
+) -> Sequence[Schema]:
+    await channel_moves.acknowledge_move(session, membership=membership, channel_id=event.channel_key)
+    return []
+
+
+EVENT_HANDLERS: dict[type[Schema], EventHandler] = {
+    events.MoveAcknowledgement: _acknowledge_move,
+}
+
+# What a member must learn on connecting.
+PENDING_EVENT_LOADERS: tuple[PendingEventLoader, ...] = (
+    direct_sessions.load_pending_events,
+    channel_moves.load_pending_events,
+    broadcasts.load_pending_events,
+)
+
+
+class ServiceQueue:
+    """Runs one connection's database work in the background, in order."""
+
+    def __init__(self, connection: Connection, *, context: AppContext, tasks: BackgroundTasks) -> None:
+        self._connection = connection
+        self._context = context
+        self._tasks = tasks
+        self._lock = asyncio.Lock()
+        self._pending_count = 0
+
+    def queue_pending_events(self) -> None:
+        self._queue_operation(_load_pending_events)
+
+    def queue_event(self, event: Schema) -> None:
+        if self._pending_count >= limits.SOCKET_MAX_PENDING_EVENTS:
+            raise RateLimitedError(f"{self._pending_count} earlier events are still pending", retry_after_s=1)
+        handler = EVENT_HANDLERS[type(event)]
+        self._queue_operation(lambda session, membership: handler(self._context, session, membership, event))
+
+    def _queue_operation(self, operation: PendingEventLoader) -> None:
+        self._pending_count += 1
+        self._tasks.start_task(self._run_operation(operation))
+
+    async def _run_operation(self, operation: PendingEventLoader) -> None:
+        connection = self._connection
+        try:
+            async with self._lock, self._context.database.begin() as session:
+                membership = await memberships.get_active_membership(
+                    session, org_id=connection.org_id, user_id=connection.user_id
+                )
+                replies = await operation(session, membership)
+        except DomainError as error:
+            replies = [build_error_event(error)]
+        except Exception:
+            logger.exception("socket event failed")
+            replies = [build_error_event(InternalError("the event could not be processed"))]
+        self._pending_count -= 1
+        if connection.is_open:
+            for reply in replies:
+                connection.send_event(reply)
+
+
+async def _load_pending_events(session: AsyncSession, membership: Membership) -> Sequence[Schema]:
+    return [
+        event for load_events in PENDING_EVENT_LOADERS for event in await load_events(session, membership)
+    ]
