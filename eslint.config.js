@@ -50,10 +50,10 @@ const ADAPTER_ONLY_PACKAGES = [
   '@vis.gl/*',
   'react-native-audio-api',
   'react-native-ble-plx',
-  'react-native-incall-manager',
   'react-native-keyevent',
   'react-native-maps',
   'react-native-notify-kit',
+  'walkie-*',
 ];
 
 /** Globals that Jest or Chromium provide but Hermes does not. */

@@ -1,7 +1,9 @@
 import { createApi } from '~/api/client';
 import { createQueryCache } from '~/api/query-cache';
 import { pruneSelection } from '~/api/prune-selection';
+import { startDevice } from '~/device';
 import { createI18n } from '~/lang/i18n';
+import { startRadio } from '~/realtime/start-radio';
 import { sessionEnded } from '~/redux/actions';
 import { getServerUrl as getServerUrlSetting } from '~/redux/settings-slice';
 import { createStore } from '~/redux/store';
@@ -35,5 +37,7 @@ export function createRuntime(adapters) {
   const runtime = { adapters, store, persistor, queryClient, api, session, i18n, getServerUrl, ready };
   startSessionRenewal(runtime);
   pruneSelection(runtime);
+  runtime.radio = startRadio(runtime);
+  runtime.device = startDevice(runtime);
   return runtime;
 }

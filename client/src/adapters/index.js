@@ -2,24 +2,44 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 
 import { createAppState } from './app-state';
+import { createAudioRoute } from './audio-route';
+import { createAudioSession } from './audio-session';
+import { createBle } from './ble';
 import { createClock } from './clock';
+import { createCodec } from './codec';
+import { createHaptics } from './haptics';
+import { createHardwareKeys } from './hardware-keys';
 import { createKeepAwake } from './keep-awake';
 import { createLocale } from './locale';
+import { createMicrophone } from './microphone';
 import { createNetwork } from './network';
+import { createNotifications } from './notifications';
+import { createPlayback } from './playback';
 import { createSocketFactory } from './socket';
+import { createTalkService } from './talk-service';
 import { createTokenStorage } from './token-storage';
 
 /** Builds the device's real adapters. Only entry points call this. */
 export function createAdapters() {
   return {
     appState: createAppState(),
+    audioRoute: createAudioRoute(),
+    audioSession: createAudioSession(),
+    ble: createBle(),
     clock: createClock(),
+    codec: createCodec(),
+    haptics: createHaptics(),
+    hardwareKeys: createHardwareKeys(),
     http: axios.getAdapter('xhr'),
     keepAwake: createKeepAwake(),
     locale: createLocale(),
+    microphone: createMicrophone(),
     network: createNetwork(),
+    notifications: createNotifications(),
+    playback: createPlayback(),
     socket: createSocketFactory(),
     storage: AsyncStorage,
+    talkService: createTalkService(),
     tokenStorage: createTokenStorage(),
   };
 }

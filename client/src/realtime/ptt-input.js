@@ -1,5 +1,5 @@
 /** Longer than the delay before a held key starts to repeat. */
-const KEY_REPEAT_WINDOW_MS = 700;
+export const KEY_REPEAT_WINDOW_MS = 700;
 
 /**
  * Turns the downs and ups of every source (screen, keyboard, hardware key, headset, BLE button) into

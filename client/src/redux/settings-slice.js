@@ -14,6 +14,11 @@ const DEVICE_DEFAULTS = {
   hapticsOn: true,
   audioRoute: 'speaker',
   pttKeyCode: null,
+  pttKeyName: null,
+  pttBroadcast: null,
+  bleButton: null,
+  lockedScreenTalk: false,
+  hasRequestedNotifications: false,
   shareIntervalSec: 15,
   pendingInviteCode: null,
 };

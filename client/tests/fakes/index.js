@@ -1,32 +1,42 @@
 import { createFakeAppState } from './app-state';
+import { createFakeAudioRoute } from './audio-route';
 import { createFakeAudioSession } from './audio-session';
+import { createFakeBle } from './ble';
 import { createFakeClock } from './clock';
 import { createFakeCodec } from './codec';
 import { createFakeHaptics } from './haptics';
+import { createFakeHardwareKeys } from './hardware-keys';
 import { createFakeHttp } from './http';
 import { createFakeKeepAwake } from './keep-awake';
 import { createFakeMicrophone } from './microphone';
 import { createFakeNetwork } from './network';
+import { createFakeNotifications } from './notifications';
 import { createFakePlayback } from './playback';
 import { createFakeSocketFactory } from './socket';
 import { createFakeStorage } from './storage';
+import { createFakeTalkService } from './talk-service';
 
 /** Returns one fake for each adapter of `createAdapters`. */
 export function createFakeAdapters() {
   return {
     appState: createFakeAppState(),
+    audioRoute: createFakeAudioRoute(),
     audioSession: createFakeAudioSession(),
+    ble: createFakeBle(),
     clock: createFakeClock(),
     codec: createFakeCodec(),
     haptics: createFakeHaptics(),
+    hardwareKeys: createFakeHardwareKeys(),
     http: createFakeHttp(),
     keepAwake: createFakeKeepAwake(),
     locale: { getLanguageCodes: () => ['en'] },
     microphone: createFakeMicrophone(),
     network: createFakeNetwork(),
+    notifications: createFakeNotifications(),
     playback: createFakePlayback(),
     socket: createFakeSocketFactory(),
     storage: createFakeStorage(),
+    talkService: createFakeTalkService(),
     tokenStorage: createFakeStorage(),
   };
 }

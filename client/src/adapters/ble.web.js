@@ -1,0 +1,4 @@
+/** Bluetooth buttons pair with the phone app only. */
+export function createBle() {
+  return { isSupported: false };
+}

@@ -1,0 +1,36 @@
+import { AudioManager } from 'react-native-audio-api';
+
+const configuration = { usesEarpiece: false, isVoiceActive: false, isNowPlayingApp: false };
+
+function getMixingOptions() {
+  // iOS sends headset buttons only to an app whose session does not mix with others.
+  if (configuration.isNowPlayingApp) return [];
+  return configuration.isVoiceActive ? ['mixWithOthers', 'duckOthers'] : ['mixWithOthers'];
+}
+
+/** Merges `patch` into the session's configuration and applies the result. */
+export function configureAudioSession(patch) {
+  Object.assign(configuration, patch);
+  AudioManager.setAudioSessionOptions({
+    iosCategory: 'playAndRecord',
+    iosMode: 'voiceChat',
+    iosOptions: [
+      'allowBluetoothHFP',
+      ...(configuration.usesEarpiece ? [] : ['defaultToSpeaker']),
+      ...getMixingOptions(),
+    ],
+    iosAllowHaptics: true,
+  });
+}
+
+/** Activates the audio session. Rejects during a phone call. */
+export async function acquireAudioDevice() {
+  configureAudioSession({});
+  await AudioManager.setAudioSessionActivity(true);
+  return true;
+}
+
+/** Deactivates the audio session, which lets other apps resume. */
+export function releaseAudioDevice() {
+  return AudioManager.setAudioSessionActivity(false);
+}

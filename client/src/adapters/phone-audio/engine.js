@@ -1,0 +1,84 @@
+// The phone has one audio engine. It runs while any holder (speech, a tone, capture, duty on iOS) needs it.
+import { AudioContext } from 'react-native-audio-api';
+
+import { SAMPLE_RATE } from '~/audio/audio-format';
+import { createSerialQueue } from '~/utils/serial-queue';
+import { createTimeout } from '~/utils/timeout';
+
+import { createClock } from '../clock';
+import { acquireAudioDevice, releaseAudioDevice } from './device';
+
+/** Long enough for a reply to find the Bluetooth link still open. */
+export const ENGINE_IDLE_TIMEOUT_MS = 3000;
+
+const idleTimeout = createTimeout(createClock());
+const enqueueTask = createSerialQueue();
+const holders = new Set();
+let graph = null;
+let hasStartedSources = false;
+let startResult = null;
+
+/** Returns the only context and its two queue sources. Android crashes with many source nodes. */
+export function getAudioGraph() {
+  if (!graph) {
+    const context = new AudioContext({ sampleRate: SAMPLE_RATE });
+    const sources = { speech: context.createBufferQueueSource(), tone: context.createBufferQueueSource() };
+    Object.values(sources).forEach((source) => source.connect(context.destination));
+    graph = { context, sources };
+  }
+  return graph;
+}
+
+async function startEngine() {
+  if (!(await acquireAudioDevice())) return false;
+  const { context, sources } = getAudioGraph();
+  if (!hasStartedSources) {
+    // The library's default offset is -1, which its own validation rejects.
+    Object.values(sources).forEach((source) => source.start(0, 0));
+    hasStartedSources = true;
+  }
+  await context.resume();
+  return true;
+}
+
+function warnOfFailure(error) {
+  console.warn('Audio engine operation failed:', error);
+  return false;
+}
+
+function ensureStarted() {
+  if (!startResult) {
+    const result = enqueueTask(startEngine).catch(warnOfFailure);
+    startResult = result;
+    result.then((isRunning) => {
+      if (!isRunning && startResult === result) startResult = null;
+    });
+  }
+  return startResult;
+}
+
+/** Stops the engine and keeps its holders, for `resumeAudioEngine`. */
+export function suspendAudioEngine() {
+  startResult = null;
+  enqueueTask(() => graph?.context.suspend()).catch(warnOfFailure);
+  enqueueTask(releaseAudioDevice).catch(warnOfFailure);
+}
+
+/** Starts a suspended engine if it has holders. Resolves to false if the device is unavailable. */
+export async function resumeAudioEngine() {
+  return holders.size === 0 || ensureStarted();
+}
+
+/** Runs the engine for `holder`. Resolves to false if the device is unavailable, as in a phone call. */
+export function holdAudioEngine(holder) {
+  holders.add(holder);
+  idleTimeout.cancel();
+  return ensureStarted();
+}
+
+/** Ends the hold of `holder`. The engine stops after `ENGINE_IDLE_TIMEOUT_MS` without any holder. */
+export function releaseAudioEngine(holder) {
+  if (holders.delete(holder) && holders.size === 0) {
+    idleTimeout.start(suspendAudioEngine, ENGINE_IDLE_TIMEOUT_MS);
+  }
+}
