@@ -1,5 +1,3 @@
-/* global AudioWorkletProcessor, currentFrame, registerProcessor */
-
 // A static file, because a strict content security policy refuses a worklet from a blob: URL.
 
 /** Posts every block of its input to the main thread, until it receives a message. */
