@@ -28,6 +28,7 @@ const logicProject = {
   ...sharedOptions,
   displayName: 'logic',
   testEnvironment: 'node',
+  testPathIgnorePatterns: ['/tests/system/'],
   testRegex: [`/tests/(?!${PLATFORM_TEST_DIRECTORIES}/).*\\.test\\.js$`, '/tests/.*\\.web\\.test\\.js$'],
   transform: { '\\.m?js$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
 };
