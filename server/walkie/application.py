@@ -9,12 +9,16 @@ from pydantic.alias_generators import to_camel
 from walkie.adapters import Adapters
 from walkie.context import AppContext
 from walkie.database import Database
+from walkie.jobs import create_scheduler
 from walkie.realtime import endpoint
 from walkie.realtime.events import build_event_schemas
 from walkie.realtime.runtime import RealtimeRuntime
 from walkie.routes import ROUTERS
 from walkie.routes.error_handlers import add_error_handlers
+from walkie.routes.middleware import BodyLimitMiddleware, DefaultHeadersMiddleware
 from walkie.schemas.base import ErrorResponse
+from walkie.services.mail import Mailer
+from walkie.services.rate_limits import RateLimiter
 from walkie.settings import Settings
 
 
@@ -30,7 +34,15 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     """Build the application. Nothing connects or starts until its lifespan begins."""
     database = Database(settings.database_url)
     realtime = RealtimeRuntime(database=database, clock=adapters.clock)
-    context = AppContext(settings=settings, adapters=adapters, database=database, presence=realtime.hub)
+    mailer = Mailer(settings=settings, database=database, clock=adapters.clock, sender=adapters.mail_sender)
+    context = AppContext(
+        settings=settings,
+        adapters=adapters,
+        database=database,
+        presence=realtime.hub,
+        mailer=mailer,
+        rate_limiter=RateLimiter(adapters.clock),
+    )
 
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
@@ -38,6 +50,10 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
             stack.push_async_callback(database.close)
             await realtime.start()
             stack.push_async_callback(realtime.stop)
+            stack.push_async_callback(mailer.outbox.close)
+            scheduler = create_scheduler(context)
+            scheduler.start()
+            stack.callback(scheduler.shutdown)
             yield
 
     app = Application(
@@ -52,6 +68,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.context = context
     app.state.realtime = realtime
     add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(DefaultHeadersMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.web_origins,

@@ -3,7 +3,9 @@ from dataclasses import dataclass
 from walkie.adapters import Adapters
 from walkie.adapters.clock import Clock
 from walkie.database import Database
+from walkie.services.mail import Mailer
 from walkie.services.presence import PresenceReader
+from walkie.services.rate_limits import RateLimiter
 from walkie.settings import Settings
 
 
@@ -15,6 +17,8 @@ class AppContext:
     adapters: Adapters
     database: Database
     presence: PresenceReader
+    mailer: Mailer
+    rate_limiter: RateLimiter
 
     @property
     def clock(self) -> Clock:

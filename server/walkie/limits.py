@@ -1,6 +1,7 @@
 """Every limit that the server enforces. Text lengths count Unicode code points."""
 
 from datetime import timedelta
+from typing import NamedTuple
 
 DISPLAY_NAME_MIN_LENGTH = 2
 DISPLAY_NAME_MAX_LENGTH = 40
@@ -28,6 +29,7 @@ DIRECT_HISTORY_LENGTH = 50
 
 REQUEST_BODY_MAX_BYTES = 1024 * 1024
 PHOTO_MAX_BYTES = 20 * 1024 * 1024
+PHOTO_MAX_DECODED_PIXELS = 50_000_000
 PHOTO_SIZE_PX = 512
 
 WEBSOCKET_MESSAGE_MAX_BYTES = 16 * 1024
@@ -35,3 +37,22 @@ WEBSOCKET_MESSAGE_MAX_BYTES = 16 * 1024
 SOCKET_EVENTS_PER_WINDOW = 1000
 SOCKET_EVENT_WINDOW_S = 10
 SOCKET_MAX_PENDING_EVENTS = 100
+
+
+class RateLimit(NamedTuple):
+    name: str
+    request_count: int
+    window: timedelta
+
+
+# The limits per IP address leave room for 100 colleagues on one network, each with several attempts.
+SIGN_IN_CODES_PER_ADDRESS = RateLimit("sign-in codes per IP address", 400, timedelta(minutes=15))
+SIGN_IN_CODES_PER_EMAIL = RateLimit("sign-in codes per email address", 5, timedelta(minutes=15))
+DAILY_SIGN_IN_CODES_PER_EMAIL = RateLimit("daily sign-in codes per email address", 20, timedelta(days=1))
+SIGN_IN_ATTEMPTS_PER_ADDRESS = RateLimit("sign-in attempts per IP address", 1000, timedelta(minutes=10))
+INVITE_ATTEMPTS_PER_USER = RateLimit("invite attempts per user", 20, timedelta(minutes=10))
+INVITE_ATTEMPTS_PER_ADDRESS = RateLimit("invite attempts per IP address", 2000, timedelta(minutes=10))
+INVITE_MAILS_PER_USER = RateLimit("invite mails per user", 200, timedelta(days=1))
+INVITE_MAILS_PER_ADDRESS = RateLimit("invite mails per IP address", 500, timedelta(days=1))
+INVITE_MAILS_PER_RECIPIENT = RateLimit("invite mails per recipient", 5, timedelta(hours=1))
+PHOTO_UPLOADS_PER_USER = RateLimit("photo uploads per user", 20, timedelta(minutes=10))

@@ -66,7 +66,9 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("callsign ~ '^[A-Z0-9]{1,12}$'", name=op.f("ck_users_callsign_format")),
-        sa.CheckConstraint("char_length(display_name) BETWEEN 2 AND 40", name=op.f("ck_users_display_name_length")),
+        sa.CheckConstraint(
+            "char_length(display_name) BETWEEN 2 AND 40", name=op.f("ck_users_display_name_length")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
@@ -82,7 +84,9 @@ def upgrade() -> None:
         sa.Column("issuer", sa.Text(), nullable=False),
         sa.Column("subject", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Text(), nullable=False),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_identities_user_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_identities_user_id"), ondelete="CASCADE"
+        ),
         sa.PrimaryKeyConstraint("issuer", "subject", name=op.f("pk_identities")),
     )
     op.create_index(op.f("ix_identities_user_id"), "identities", ["user_id"], unique=False)
@@ -106,7 +110,9 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sessions_user_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sessions_user_id"), ondelete="CASCADE"
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
     )
     op.create_index(op.f("ix_sessions_expires_at"), "sessions", ["expires_at"], unique=False)
@@ -121,8 +127,12 @@ def upgrade() -> None:
         sa.Column("created_by", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("char_length(name) BETWEEN 1 AND 30", name=op.f("ck_channels_name_length")),
-        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_channels_created_by"), ondelete="SET NULL"),
-        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_channels_org_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_channels_created_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_channels_org_id"), ondelete="CASCADE"
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_channels")),
     )
     op.create_index(op.f("ix_channels_created_by"), "channels", ["created_by"], unique=False)
@@ -140,8 +150,12 @@ def upgrade() -> None:
         sa.CheckConstraint("role <> 'owner'", name=op.f("ck_invites_role_is_not_owner")),
         sa.CheckConstraint("char_length(code) = 8", name=op.f("ck_invites_code_length")),
         sa.CheckConstraint("uses_left BETWEEN 0 AND 100", name=op.f("ck_invites_uses_left_range")),
-        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_invites_created_by"), ondelete="SET NULL"),
-        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_invites_org_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_invites_created_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organisations.id"], name=op.f("fk_invites_org_id"), ondelete="CASCADE"
+        ),
         sa.PrimaryKeyConstraint("code", name=op.f("pk_invites")),
     )
     op.create_index(op.f("ix_invites_created_by"), "invites", ["created_by"], unique=False)
@@ -158,16 +172,24 @@ def upgrade() -> None:
         sa.CheckConstraint(
             "(status = 'removed') = (removed_at IS NOT NULL)", name=op.f("ck_memberships_removal_has_time")
         ),
-        sa.CheckConstraint("role <> 'owner' OR status = 'active'", name=op.f("ck_memberships_owner_is_active")),
+        sa.CheckConstraint(
+            "role <> 'owner' OR status = 'active'", name=op.f("ck_memberships_owner_is_active")
+        ),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organisations.id"], name=op.f("fk_memberships_org_id"), ondelete="CASCADE"
         ),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_memberships_user_id"), ondelete="CASCADE"
+        ),
         sa.PrimaryKeyConstraint("org_id", "user_id", name=op.f("pk_memberships")),
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
     op.create_index(
-        "uq_memberships_owner", "memberships", ["org_id"], unique=True, postgresql_where=sa.text("role = 'owner'")
+        "uq_memberships_owner",
+        "memberships",
+        ["org_id"],
+        unique=True,
+        postgresql_where=sa.text("role = 'owner'"),
     )
     op.create_table(
         "channel_access",
@@ -176,7 +198,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["channel_id"], ["channels.id"], name=op.f("fk_channel_access_channel_id"), ondelete="CASCADE"
         ),
-        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_channel_access_user_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_channel_access_user_id"), ondelete="CASCADE"
+        ),
         sa.PrimaryKeyConstraint("channel_id", "user_id", name=op.f("pk_channel_access")),
     )
     op.create_index(op.f("ix_channel_access_user_id"), "channel_access", ["user_id"], unique=False)
@@ -188,7 +212,9 @@ def upgrade() -> None:
         sa.Column("speaker_id", sa.Text(), nullable=True),
         sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("duration_ms", sa.Integer(), nullable=False),
-        sa.Column("kind", sa.Enum("normal", "broadcast", "adminCall", name="transmission_kind"), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("normal", "broadcast", "adminCall", name="transmission_kind"), nullable=False
+        ),
         sa.CheckConstraint("duration_ms >= 0", name=op.f("ck_transmissions_duration_is_not_negative")),
         sa.ForeignKeyConstraint(
             ["channel_id"], ["channels.id"], name=op.f("fk_transmissions_channel_id"), ondelete="CASCADE"
@@ -202,7 +228,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_transmissions")),
     )
     op.create_index(
-        op.f("ix_transmissions_channel_id_started_at"), "transmissions", ["channel_id", "started_at"], unique=False
+        op.f("ix_transmissions_channel_id_started_at"),
+        "transmissions",
+        ["channel_id", "started_at"],
+        unique=False,
     )
     op.create_index(op.f("ix_transmissions_org_id"), "transmissions", ["org_id"], unique=False)
     op.create_index(op.f("ix_transmissions_speaker_id"), "transmissions", ["speaker_id"], unique=False)
@@ -215,7 +244,9 @@ def downgrade() -> None:
     op.drop_table("transmissions")
     op.drop_index(op.f("ix_channel_access_user_id"), table_name="channel_access")
     op.drop_table("channel_access")
-    op.drop_index("uq_memberships_owner", table_name="memberships", postgresql_where=sa.text("role = 'owner'"))
+    op.drop_index(
+        "uq_memberships_owner", table_name="memberships", postgresql_where=sa.text("role = 'owner'")
+    )
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_index(op.f("ix_invites_org_id"), table_name="invites")

@@ -29,7 +29,9 @@ def create_temporary_database():
     maintenance_url = get_database_url("postgres")
     asyncio.run(execute_sql(maintenance_url, f"CREATE DATABASE {database_name}"))
     try:
-        asyncio.run(execute_sql(maintenance_url, f"ALTER DATABASE {database_name} SET synchronous_commit = off"))
+        asyncio.run(
+            execute_sql(maintenance_url, f"ALTER DATABASE {database_name} SET synchronous_commit = off")
+        )
         yield get_database_url(database_name)
     finally:
         asyncio.run(execute_sql(maintenance_url, f"DROP DATABASE {database_name} WITH (FORCE)"))

@@ -25,7 +25,9 @@ async def create_account(server, display_name="Test User"):
 async def add_member(server, org_id, display_name="Extra Member", role=Role.MEMBER):
     account = await create_account(server, display_name)
     async with server.context.database.begin() as session:
-        session.add(Membership(org_id=org_id, user_id=account.id, role=role, joined_at=server.clock.get_time()))
+        session.add(
+            Membership(org_id=org_id, user_id=account.id, role=role, joined_at=server.clock.get_time())
+        )
         queue_event(session, AccessChanged(org_id))
     return account
 
@@ -49,7 +51,9 @@ async def create_team(server, plan=Plan.PREMIUM):
     return Team(
         org_id=org_id,
         channel_id=await create_channel(server, org_id, "Yard", created_by=owner.id),
-        private_channel_id=await create_channel(server, org_id, "Leads", created_by=owner.id, is_private=True),
+        private_channel_id=await create_channel(
+            server, org_id, "Leads", created_by=owner.id, is_private=True
+        ),
         owner=owner,
         supervisor=await add_member(server, org_id, "Sue Supervisor", Role.SUPERVISOR),
         member=await add_member(server, org_id, "Max Member"),

@@ -86,7 +86,9 @@ class RunningServer:
         """Return a new session for `email`, creating the user on first use."""
         now = self.clock.get_time()
         async with self.context.database.begin() as session:
-            user = await session.scalar(select(User).where(User.email == email)) or User(email=email, created_at=now)
+            user = await session.scalar(select(User).where(User.email == email)) or User(
+                email=email, created_at=now
+            )
             user.display_name = display_name or user.display_name
             session.add(user)
             await session.flush()

@@ -4,6 +4,8 @@ from dataclasses import dataclass, field
 from walkie.adapters.clock import Clock, SystemClock
 from walkie.adapters.file_storage import DiskFileStorage, FileStorage
 from walkie.adapters.mail_sender import MailSender, SmtpMailSender
+from walkie.adapters.oidc_client import OidcClient
+from walkie.adapters.oidc_providers import create_oidc_clients
 from walkie.adapters.sign_in_provider import SignInProvider
 from walkie.settings import Settings
 
@@ -14,14 +16,17 @@ class Adapters:
     file_storage: FileStorage
     # None when SMTP is not configured: emailed codes and invites are then unavailable.
     mail_sender: MailSender | None
+    oidc_clients: Mapping[str, OidcClient]
     # Providers besides the emailed code and OpenID Connect, by the name in `POST /auth/{provider}`.
     sign_in_providers: Mapping[str, SignInProvider] = field(default_factory=dict)
 
 
 def create_adapters(settings: Settings) -> Adapters:
     """Return the production adapters. Only entry points call this."""
+    clock = SystemClock()
     return Adapters(
-        clock=SystemClock(),
+        clock=clock,
         file_storage=DiskFileStorage(settings.upload_directory),
         mail_sender=SmtpMailSender(settings.smtp_host, settings) if settings.smtp_host else None,
+        oidc_clients=create_oidc_clients(settings, clock),
     )

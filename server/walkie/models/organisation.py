@@ -47,7 +47,9 @@ class Membership(Base):
     )
 
     org_id: Mapped[str] = mapped_column(ForeignKey("organisations.id", ondelete="CASCADE"), primary_key=True)
-    user_id: Mapped[str] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True)
+    user_id: Mapped[str] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
     role: Mapped[Role] = mapped_column(ROLE_TYPE)
     status: Mapped[MembershipStatus] = mapped_column(
         create_enum_type(MembershipStatus, "membership_status"), default=MembershipStatus.ACTIVE

@@ -1,7 +1,23 @@
-from walkie.routes import channel_moves, direct_sessions, health
+from walkie.routes import (
+    auth,
+    channel_moves,
+    channels,
+    direct_sessions,
+    health,
+    invites,
+    members,
+    organisations,
+    users,
+)
 
 ROUTERS = (
     health.router,
+    auth.router,
+    users.router,
+    organisations.router,
+    members.router,
+    invites.router,
+    channels.router,
     channel_moves.router,
     direct_sessions.router,
 )

@@ -11,7 +11,7 @@ from walkie.context import AppContext
 from walkie.errors import InvalidSessionError
 from walkie.models import Membership, User, UserSession
 from walkie.schemas.base import IDENTIFIER_PATTERN
-from walkie.services import channel_access, memberships, sessions
+from walkie.services import channel_access, memberships, sessions, users
 from walkie.services.channel_access import MemberChannel
 from walkie.services.presence import PresenceReader
 
@@ -71,6 +71,10 @@ async def get_current_user(user_session: CurrentSession) -> User:
 CurrentUser = Annotated[User, Depends(get_current_user)]
 
 
+async def get_locked_user(user: CurrentUser, session: DatabaseSession) -> User:
+    return await users.lock_user(session, user_id=user.id)
+
+
 async def get_active_membership(org_id: PathId, user: CurrentUser, session: DatabaseSession) -> Membership:
     return await memberships.get_active_membership(session, org_id=org_id, user_id=user.id)
 
@@ -79,17 +83,23 @@ async def get_locked_membership(org_id: PathId, user: CurrentUser, session: Data
     return await memberships.lock_membership(session, org_id=org_id, user_id=user.id)
 
 
-async def get_accessible_channel(channel_id: PathId, user: CurrentUser, session: DatabaseSession) -> MemberChannel:
+async def get_accessible_channel(
+    channel_id: PathId, user: CurrentUser, session: DatabaseSession
+) -> MemberChannel:
     return await channel_access.get_accessible_channel(session, channel_id=channel_id, user_id=user.id)
 
 
-async def get_locked_channel(access: "AccessibleChannel", session: DatabaseSession) -> MemberChannel:
+async def get_locked_channel(
+    channel_id: PathId, user: CurrentUser, session: DatabaseSession
+) -> MemberChannel:
+    access = await get_accessible_channel(channel_id, user, session)
     await memberships.lock_organisation(session, org_id=access.channel.org_id)
-    return await get_accessible_channel(access.channel.id, access.membership.user, session)
+    return await get_accessible_channel(channel_id, user, session)
 
 
 ActiveMembership = Annotated[Membership, Depends(get_active_membership)]
 AccessibleChannel = Annotated[MemberChannel, Depends(get_accessible_channel)]
-# For requests that change the organisation: the caller's rights cannot change until the transaction ends.
+# For requests that write: the caller's account or rights cannot change until the transaction ends.
+LockedUser = Annotated[User, Depends(get_locked_user)]
 LockedMembership = Annotated[Membership, Depends(get_locked_membership)]
 LockedChannel = Annotated[MemberChannel, Depends(get_locked_channel)]

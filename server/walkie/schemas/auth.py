@@ -3,7 +3,7 @@ from typing import Literal
 
 from pydantic import Field
 
-from walkie.schemas.base import Schema
+from walkie.schemas.base import Identifier, Schema
 from walkie.schemas.text import EmailAddress, LanguageTag
 
 
@@ -20,11 +20,19 @@ class SignInCodeRequest(Schema):
 
 class AuthorizationCreate(Schema):
     redirect_uri: str = Field(max_length=500, description="Where the app expects `?code=` or `?error=`.")
-    code_challenge: str = Field(pattern=r"^[A-Za-z0-9_-]{43}$", description="base64url(SHA-256(codeVerifier)).")
+    code_challenge: str = Field(
+        pattern=r"^[A-Za-z0-9_-]{43}$", description="base64url(SHA-256(codeVerifier))."
+    )
 
 
 class AuthorizationResponse(Schema):
     authorization_url: str
+
+
+class AuthorizationCallback(Schema):
+    state: Identifier
+    code: str | None = Field(default=None, max_length=4096)
+    error: str | None = None
 
 
 class SignInRequest(Schema):

@@ -19,7 +19,7 @@ SEPARATOR_CATEGORIES = {"Zs", "Zl", "Zp", "Pd", "Cc", "Cf"}
 
 
 def normalise_name(text: str) -> str:
-    """Return `text` in NFC, trimmed, with each run of whitespace as one space. Invisible text becomes empty."""
+    """Return `text` in NFC, trimmed, with whitespace collapsed. Invisible text becomes empty."""
     name = unicodedata.normalize("NFC", " ".join(text.split()))
     categories = {unicodedata.category(character) for character in name}
     if categories & FORBIDDEN_CATEGORIES:

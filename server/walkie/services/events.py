@@ -22,7 +22,7 @@ class SessionsRevoked:
 
 @dataclass(frozen=True)
 class ClientEvent:
-    """Sends `event` to an organisation's sockets, or to those of `user_ids` (everywhere when `org_id` is None)."""
+    """Sends `event` to the sockets that match both `org_id` and `user_ids`. None matches every socket."""
 
     event: dict[str, Any]
     org_id: str | None = None

@@ -25,6 +25,13 @@ def can_manage_channel(membership: Membership, channel: Channel) -> bool:
     return is_supervisor(membership) or channel.created_by == membership.user_id
 
 
+def can_manage_role(membership: Membership, role: Role) -> bool:
+    """Return whether the member may grant or revoke `role`, by invite, role change or removal."""
+    if role is Role.SUPERVISOR:
+        return membership.role is Role.OWNER
+    return role is Role.MEMBER and is_supervisor(membership)
+
+
 def require_supervisor(membership: Membership) -> None:
     if not is_supervisor(membership):
         raise ForbiddenError(f"role must be owner or supervisor, got {membership.role}")
@@ -46,9 +53,5 @@ def require_channel_management(membership: Membership, channel: Channel) -> None
 
 
 def require_role_management(membership: Membership, role: Role) -> None:
-    """Require the right to grant or revoke `role`, whether by invite, role change or removal."""
-    if role is Role.OWNER:
-        raise ForbiddenError("the owner role changes only by a transfer of ownership")
-    if role is Role.SUPERVISOR:
-        require_owner(membership)
-    require_supervisor(membership)
+    if not can_manage_role(membership, role):
+        raise ForbiddenError(f"role {membership.role} may not grant or revoke role {role}")

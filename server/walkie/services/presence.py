@@ -14,4 +14,4 @@ class PresenceReader(Protocol):
         """Return the users with an open socket in the organisation."""
 
     async def get_channel_presence(self, org_id: str) -> Mapping[str, ChannelPresence]:
-        """Return the subscribers and floor holder by channel id. Channels without subscribers may be absent."""
+        """Return the subscribers and floor holder by channel id. An empty channel may be absent."""

@@ -16,7 +16,9 @@ from walkie.services.events import SessionsRevoked, queue_event
 JWT_ALGORITHM = "HS256"
 
 
-async def create_session(session: AsyncSession, *, user_id: str, secret: SecretStr, now: datetime) -> TokenResponse:
+async def create_session(
+    session: AsyncSession, *, user_id: str, secret: SecretStr, now: datetime
+) -> TokenResponse:
     user_session = UserSession(user_id=user_id, created_at=now, expires_at=now + limits.SESSION_LIFETIME)
     session.add(user_session)
     await session.flush()
@@ -28,12 +30,16 @@ async def renew_session(
 ) -> TokenResponse:
     """Extend the session and issue a new token. Earlier tokens last until their own expiry."""
     await session.execute(
-        update(UserSession).where(UserSession.id == user_session.id).values(expires_at=now + limits.SESSION_LIFETIME)
+        update(UserSession)
+        .where(UserSession.id == user_session.id)
+        .values(expires_at=now + limits.SESSION_LIFETIME)
     )
     return _issue_token(user_session, secret=secret, now=now)
 
 
-async def authenticate_token(session: AsyncSession, *, token: str, secret: SecretStr, now: datetime) -> UserSession:
+async def authenticate_token(
+    session: AsyncSession, *, token: str, secret: SecretStr, now: datetime
+) -> UserSession:
     try:
         # PyJWT would compare the time claims with the system clock, not with `now`.
         claims = jwt.decode(

@@ -1,0 +1,42 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import replace
+
+import uvicorn
+from fastapi import APIRouter, FastAPI
+
+from dev.server import logins
+from dev.server.seed import seed_demo_data
+from dev.server.settings import DevSettings
+from walkie.adapters import create_adapters
+from walkie.adapters.clock import Clock
+from walkie.application import create_app
+from walkie.logging_config import configure_logging
+from walkie.server import create_server_config
+from walkie.startup import prepare_database
+
+
+@asynccontextmanager
+async def run_demo(app: FastAPI) -> AsyncIterator[None]:
+    await seed_demo_data(app.state.context)
+    yield
+
+
+def create_dev_app(settings: DevSettings, clock: Clock) -> FastAPI:
+    """Return the real application with the test logins and, if `seed_demo_data` is set, the demo."""
+    adapters = replace(
+        create_adapters(settings),
+        clock=clock,
+        sign_in_providers={logins.DEV_PROVIDER_ID: logins.DevSignInProvider()},
+    )
+    app = create_app(settings, adapters)
+    app.include_router(logins.router)
+    if settings.seed_demo_data:
+        app.include_router(APIRouter(lifespan=run_demo))
+    return app
+
+
+def run_dev_server(app: FastAPI, settings: DevSettings) -> None:
+    configure_logging(settings.log_level, is_json=False)
+    prepare_database(settings)
+    uvicorn.Server(create_server_config(app, settings)).run()

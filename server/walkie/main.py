@@ -1,0 +1,26 @@
+"""The production entry point: `python -m walkie.main`."""
+
+import sys
+
+import uvicorn
+
+from walkie.adapters import create_adapters
+from walkie.application import create_app
+from walkie.logging_config import configure_logging
+from walkie.server import create_server_config
+from walkie.settings import Settings
+from walkie.startup import load_settings, prepare_database
+
+
+def main() -> None:
+    settings = load_settings(Settings)
+    configure_logging(settings.log_level, is_json=True)
+    adapters = create_adapters(settings)
+    if adapters.mail_sender is None and not adapters.oidc_clients:
+        print("Nobody can sign in until SMTP_HOST or an OpenID Connect provider is set.", file=sys.stderr)
+    prepare_database(settings)
+    uvicorn.Server(create_server_config(create_app(settings, adapters), settings)).run()
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,51 @@
+from starlette.datastructures import MutableHeaders
+from starlette.exceptions import HTTPException
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from walkie import limits
+from walkie.routes.users import PHOTO_UPLOAD_PATH
+
+DEFAULT_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
+
+
+class BodyLimitMiddleware:
+    """Stops reading an oversized body. Starlette's own limit answers in plain text, not in JSON."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self._app(scope, receive, send)
+            return
+        max_bytes = limits.REQUEST_BODY_MAX_BYTES
+        if scope["path"] == PHOTO_UPLOAD_PATH:
+            max_bytes += limits.PHOTO_MAX_BYTES
+        byte_count = 0
+
+        async def receive_within_limit() -> Message:
+            nonlocal byte_count
+            message = await receive()
+            byte_count += len(message.get("body", b""))
+            if byte_count > max_bytes:
+                raise HTTPException(413, f"request body must be at most {max_bytes} bytes")
+            return message
+
+        await self._app(scope, receive_within_limit, send)
+
+
+class DefaultHeadersMiddleware:
+    """Keeps tokens and personal data out of caches, unless a route says otherwise."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_headers(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                headers = MutableHeaders(scope=message)
+                for name, value in DEFAULT_HEADERS.items():
+                    headers.setdefault(name, value)
+            await send(message)
+
+        await self._app(scope, receive, send_with_headers if scope["type"] == "http" else send)
