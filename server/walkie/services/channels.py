@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -82,12 +82,17 @@ async def list_channel_members(
     session: AsyncSession, presence: PresenceReader, *, channel: Channel
 ) -> list[MemberResponse]:
     """Return everyone who may join the channel."""
-    channel_ids = await channel_access.get_accessible_channel_ids(session, org_id=channel.org_id)
-    return [
-        member
-        for member in await members.list_members(session, presence, org_id=channel.org_id)
-        if channel.id in channel_ids.get(member.user_id, ())
+    granted_user_ids = set(
+        await session.scalars(select(ChannelAccess.user_id).where(ChannelAccess.channel_id == channel.id))
+    )
+    channel_members = [
+        membership
+        for membership in await memberships.list_active_memberships(session, org_id=channel.org_id)
+        if permissions.can_access_channel(
+            membership, channel, has_access_row=membership.user_id in granted_user_ids
+        )
     ]
+    return members.describe_members(channel_members, await presence.get_online_user_ids(channel.org_id))
 
 
 async def grant_access(session: AsyncSession, *, access: MemberChannel, user_id: str) -> None:

@@ -1,6 +1,6 @@
 """Functions that change a member take a locked membership (see `memberships.lock_membership`)."""
 
-from collections.abc import Set
+from collections.abc import Iterable, Set
 from datetime import datetime
 
 from sqlalchemy import delete, select
@@ -27,15 +27,16 @@ def describe_member(membership: Membership, online_user_ids: Set[str]) -> Member
     )
 
 
+def describe_members(items: Iterable[Membership], online_user_ids: Set[str]) -> list[MemberResponse]:
+    members = [describe_member(membership, online_user_ids) for membership in items]
+    return sorted(members, key=lambda member: ((member.display_name or "").casefold(), member.user_id))
+
+
 async def list_members(
     session: AsyncSession, presence: PresenceReader, *, org_id: str
 ) -> list[MemberResponse]:
-    online_user_ids = await presence.get_online_user_ids(org_id)
-    members = [
-        describe_member(membership, online_user_ids)
-        for membership in await memberships.list_active_memberships(session, org_id=org_id)
-    ]
-    return sorted(members, key=lambda member: ((member.display_name or "").casefold(), member.user_id))
+    items = await memberships.list_active_memberships(session, org_id=org_id)
+    return describe_members(items, await presence.get_online_user_ids(org_id))
 
 
 async def change_role(
