@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
 
@@ -10,13 +11,19 @@ export default function RootLayout() {
   const { status } = useSession();
   const theme = useSelector((state) => state.settings.theme);
 
-  // The splash screen stays until a navigator mounts, which hides the restoration of settings and session.
+  // Routing waits for the stored session, so that a deep link is not redirected to the sign-in screen.
   if (status === 'loading') return null;
 
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <ThemeProvider preference={theme}>
-        <PageStack />
+        <PageStack>
+          <Stack.Screen name="(session)" />
+          <Stack.Protected guard={status === 'signedOut'}>
+            <Stack.Screen name="(public)/sign-in" />
+            <Stack.Screen name="(public)/sign-in-callback" />
+          </Stack.Protected>
+        </PageStack>
         <ToastHost />
       </ThemeProvider>
     </GestureHandlerRootView>

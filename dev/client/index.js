@@ -6,6 +6,8 @@ import { createAdapters } from '~/adapters';
 import { App } from '~/app-root';
 import { createRuntime } from '~/runtime';
 
-const runtime = createRuntime({ ...createAdapters() });
+import { TestLogins } from './src/test-logins';
+
+const runtime = createRuntime({ ...createAdapters(), ExtraSignInOptions: TestLogins });
 
 registerRootComponent(() => <App runtime={runtime} />);

@@ -1,6 +1,7 @@
-import { Redirect } from 'expo-router';
+import { Redirect, Stack } from 'expo-router';
 
 import { useMe } from '~/api/me';
+import { ProfileSetup } from '~/components/account/profile-setup';
 import { PageStack } from '~/components/navigation/page-stack';
 import { PendingScreen } from '~/components/navigation/pending-screen';
 import { useSession } from '~/hooks/use-session';
@@ -12,6 +13,10 @@ export default function SessionLayout() {
 
   if (status !== 'signedIn') return <Redirect href="/sign-in" />;
   if (!meQuery.data) return <PendingScreen query={meQuery} />;
-  if (meQuery.data.displayName === null) return <Redirect href="/profile-setup" />;
-  return <PageStack />;
+  if (meQuery.data.displayName === null) return <ProfileSetup user={meQuery.data} />;
+  return (
+    <PageStack>
+      <Stack.Screen name="(organisation)" />
+    </PageStack>
+  );
 }

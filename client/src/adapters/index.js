@@ -14,7 +14,10 @@ import { createLocale } from './locale';
 import { createMicrophone } from './microphone';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
+import { createPhotoPicker } from './photo-picker';
 import { createPlayback } from './playback';
+import { createSharing } from './sharing';
+import { createSignInBrowser } from './sign-in-browser';
 import { createSocketFactory } from './socket';
 import { createTalkService } from './talk-service';
 import { createTokenStorage } from './token-storage';
@@ -36,7 +39,10 @@ export function createAdapters() {
     microphone: createMicrophone(),
     network: createNetwork(),
     notifications: createNotifications(),
+    photoPicker: createPhotoPicker(),
     playback: createPlayback(),
+    sharing: createSharing(),
+    signInBrowser: createSignInBrowser(),
     socket: createSocketFactory(),
     storage: AsyncStorage,
     talkService: createTalkService(),

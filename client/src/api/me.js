@@ -1,15 +1,66 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useRuntime } from '~/contexts/runtime-context';
 import { useSession } from '~/hooks/use-session';
+import { showToast } from '~/redux/toasts-slice';
+
+import { useApiMutation } from './mutations';
+
+/** @typedef {import('./generated/schema').components['schemas']['UserResponse']} User */
+
+const EXPORT_FILE_NAME = 'push-talk-walkie-data.json';
+const PHOTO_UPLOAD_TIMEOUT_MS = 120_000;
 
 /** Returns the query options for the signed-in user. */
 export function getMeQuery(api) {
   return { queryKey: ['me'], queryFn: async () => (await api.get('/me')).data };
 }
 
-/** Queries the signed-in user. */
+/** @returns {import('@tanstack/react-query').UseQueryResult<User>} */
 export function useMe() {
   const { status } = useSession();
   return useQuery({ ...getMeQuery(useRuntime().api), enabled: status === 'signedIn' });
+}
+
+/** Saves `{displayName, callsign}`. */
+export function useUpdateProfile() {
+  return useApiMutation((api, profile) => api.put('/me', profile), { invalidates: ['me', 'members'] });
+}
+
+function uploadPhoto(api, photo) {
+  const form = new FormData();
+  form.append('file', photo);
+  // Without this header axios labels a PUT body as URL-encoded, which Android's multipart builder rejects.
+  const headers = { 'Content-Type': 'multipart/form-data' };
+  return api.put('/me/photo', form, { headers, timeout: PHOTO_UPLOAD_TIMEOUT_MS });
+}
+
+/** Uploads a photo from the picker adapter, or removes the photo when given null. */
+export function useUpdatePhoto() {
+  return useApiMutation((api, photo) => (photo ? uploadPhoto(api, photo) : api.delete('/me/photo')), {
+    invalidates: ['me', 'members'],
+  });
+}
+
+/** Downloads the user's data and hands it to the device as a JSON file. */
+export function useExportData() {
+  const { api, adapters } = useRuntime();
+  return useMutation({
+    mutationFn: async () => {
+      const { data } = await api.get('/me/export');
+      await adapters.sharing.saveJsonFile(EXPORT_FILE_NAME, JSON.stringify(data, null, 2));
+    },
+  });
+}
+
+/** Deletes the account, and with it the session on this device. */
+export function useDeleteAccount() {
+  const { api, session, store, i18n } = useRuntime();
+  return useMutation({
+    mutationFn: async () => {
+      await api.delete('/me');
+      await session.expire();
+      store.dispatch(showToast({ message: i18n.t('account.delete.done'), tone: 'success' }));
+    },
+  });
 }

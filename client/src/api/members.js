@@ -2,6 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useRuntime } from '~/contexts/runtime-context';
 
+import { useApiMutation } from './mutations';
+
+/** @typedef {import('./generated/schema').components['schemas']['MemberResponse']} Member */
+
 /** Returns the query options for an organisation's members. */
 export function getMembersQuery(api, orgId) {
   return {
@@ -10,7 +14,7 @@ export function getMembersQuery(api, orgId) {
   };
 }
 
-/** Queries an organisation's members. */
+/** @returns {import('@tanstack/react-query').UseQueryResult<Member[]>} */
 export function useMembers(orgId) {
   return useQuery(getMembersQuery(useRuntime().api, orgId));
 }
@@ -18,4 +22,18 @@ export function useMembers(orgId) {
 /** Returns the member `userId`, or undefined while loading and after their removal. */
 export function useMember(orgId, userId) {
   return useMembers(orgId).data?.find((member) => member.userId === userId);
+}
+
+/** Gives the member `userId` a role. */
+export function useChangeRole(orgId, userId) {
+  return useApiMutation((api, role) => api.patch(`/orgs/${orgId}/members/${userId}`, { role }), {
+    invalidates: ['members'],
+  });
+}
+
+/** Removes the member `userId`. */
+export function useRemoveMember(orgId, userId) {
+  return useApiMutation((api) => api.delete(`/orgs/${orgId}/members/${userId}`), {
+    invalidates: ['members'],
+  });
 }

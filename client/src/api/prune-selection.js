@@ -1,8 +1,11 @@
 import { getSelectedChannelId, selectChannel, selectOrganisation } from '~/redux/settings-slice';
+import { showToast } from '~/redux/toasts-slice';
 
 /** Deselects an organisation or a channel as soon as the server's list no longer contains it. */
-export function pruneSelection({ queryClient, store }) {
+export function pruneSelection({ queryClient, store, i18n }) {
   queryClient.getQueryCache().subscribe(({ action, query }) => {
+    if (action?.error?.code === 'not_a_member')
+      queryClient.invalidateQueries({ queryKey: ['organisations'] });
     if (action?.type !== 'success' || action.manual) return;
     const [resource, orgId] = query.queryKey;
     const { selectedOrgId } = store.getState().settings;
@@ -10,6 +13,7 @@ export function pruneSelection({ queryClient, store }) {
 
     if (resource === 'organisations' && isMissing(selectedOrgId)) {
       store.dispatch(selectOrganisation(null));
+      store.dispatch(showToast({ message: i18n.t('organisations.membershipEnded') }));
     }
     if (
       resource === 'channels' &&

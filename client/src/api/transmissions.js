@@ -2,6 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useRuntime } from '~/contexts/runtime-context';
 
+/** @typedef {import('./generated/schema').components['schemas']['TransmissionResponse']} Transmission */
+
 /** Returns the query options for a channel's last transmissions. */
 export function getTransmissionsQuery(api, channelId) {
   return {
@@ -10,7 +12,7 @@ export function getTransmissionsQuery(api, channelId) {
   };
 }
 
-/** Queries a channel's last transmissions. */
+/** @returns {import('@tanstack/react-query').UseQueryResult<Transmission[]>} */
 export function useTransmissions(channelId) {
   return useQuery(getTransmissionsQuery(useRuntime().api, channelId));
 }

@@ -1,3 +1,5 @@
+import { isSupervisor } from '~/utils/permissions';
+
 /**
  * The tabs in display order. `name` is the route file in app/(session)/(organisation)/(tabs)/.
  * Optional: `isVisible(organisation)`; `isFullBleed` for content that shows around the floating bars;
@@ -5,5 +7,12 @@
  */
 export const TABS = [
   { name: 'index', href: '/', icon: 'radio', getLabel: (t) => t('navigation.channels'), hasTalkPane: true },
+  {
+    name: 'admin',
+    href: '/admin',
+    icon: 'shield',
+    getLabel: (t) => t('admin.title'),
+    isVisible: isSupervisor,
+  },
   { name: 'settings', href: '/settings', icon: 'settings', getLabel: (t) => t('navigation.settings') },
 ];

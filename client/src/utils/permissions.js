@@ -24,3 +24,8 @@ export function canCreateChannel(organisation) {
 export function canManageChannel(organisation, channel, userId) {
   return isSupervisor(organisation) || channel.createdBy === userId;
 }
+
+/** Returns true when the user may remove `member`. Only the owner removes a supervisor, and nobody the owner. */
+export function canRemoveMember(organisation, member) {
+  return isSupervisor(member) ? isOwner(organisation) && !isOwner(member) : isSupervisor(organisation);
+}

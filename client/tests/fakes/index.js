@@ -13,6 +13,9 @@ import { createFakeNetwork } from './network';
 import { createFakeNotifications } from './notifications';
 import { createFakePlayback } from './playback';
 import { createFakeSocketFactory } from './socket';
+import { createFakePhotoPicker } from './photo-picker';
+import { createFakeSharing } from './sharing';
+import { createFakeSignInBrowser } from './sign-in-browser';
 import { createFakeStorage } from './storage';
 import { createFakeTalkService } from './talk-service';
 
@@ -35,6 +38,9 @@ export function createFakeAdapters() {
     notifications: createFakeNotifications(),
     playback: createFakePlayback(),
     socket: createFakeSocketFactory(),
+    photoPicker: createFakePhotoPicker(),
+    sharing: createFakeSharing(),
+    signInBrowser: createFakeSignInBrowser(),
     storage: createFakeStorage(),
     talkService: createFakeTalkService(),
     tokenStorage: createFakeStorage(),

@@ -24,6 +24,7 @@ export function buildOrganisation(overrides) {
     plan: 'premium',
     ownerId: USER_ID,
     role: 'owner',
+    memberCount: 2,
     createdAt: CREATED_AT,
     ...overrides,
   };
@@ -54,6 +55,8 @@ export function buildChannel(overrides) {
     createdBy: USER_ID,
     createdAt: CREATED_AT,
     onlineCount: 0,
+    holderId: null,
+    lastTransmission: null,
     ...overrides,
   };
 }

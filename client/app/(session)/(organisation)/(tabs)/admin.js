@@ -1,0 +1,33 @@
+import { Redirect, router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useOrganisation } from '~/api/organisations';
+import { TeamSection } from '~/components/admin/team-section';
+import { Button } from '~/components/button';
+import { Header } from '~/components/header';
+import { Screen } from '~/components/screen';
+import { isSupervisor } from '~/utils/permissions';
+
+/** The hub of a supervisor's tools, one section per area. */
+export default function AdminScreen() {
+  const { t } = useTranslation();
+  const organisation = useOrganisation();
+
+  if (!isSupervisor(organisation)) return <Redirect href="/" />;
+
+  const header = (
+    <Header size="large" title={t('admin.title')} subtitle={organisation.name}>
+      <Button
+        size="compact"
+        icon="user-plus"
+        label={t('admin.members.invite')}
+        onPress={() => router.push('/invites/new')}
+      />
+    </Header>
+  );
+  return (
+    <Screen header={header}>
+      <TeamSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { ChannelsSplitView as default } from '~/components/talk/channels-split-view';

@@ -1,0 +1,93 @@
+import Joi from 'joi';
+
+import { extractInviteCode, normaliseCode, normaliseName } from '~/utils/normalise-text';
+import { isSecureServerUrl, parseServerUrl } from '~/utils/server-url';
+
+import constraints from './generated/constraints.json';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const INVITE_CODE_LENGTH = 8;
+
+// Joi's own length rules count UTF-16 units, and the server counts code points.
+const countCodePoints = (text) => [...text].length;
+
+/** A rule that converts the input with `normalise` and fails with the message that `findError` returns. */
+function createRule(normalise, findError) {
+  return Joi.any().custom((input, helpers) => {
+    const value = normalise(input);
+    const message = findError(value);
+    return message ? helpers.message({ custom: message }) : value;
+  });
+}
+
+/** A name within the limits `{minLength, maxLength}`. */
+export function createNameRule(t, { minLength, maxLength }) {
+  return createRule(normaliseName, (name) => {
+    const length = countCodePoints(name);
+    if (length === 0) return t('validation.nameRequired');
+    if (length < minLength) return t('validation.tooShort', { count: minLength });
+    if (length > maxLength) return t('validation.tooLong', { count: maxLength, length });
+    return null;
+  });
+}
+
+/** An optional callsign, upper-cased; null when empty. */
+export function createCallsignRule(t) {
+  const { maxLength, pattern } = constraints.ProfileUpdate.callsign;
+  return createRule(
+    (text) => text.trim().toUpperCase() || null,
+    (callsign) => {
+      if (callsign === null) return null;
+      if (!new RegExp(pattern).test(callsign)) return t('validation.callsignCharacters');
+      if (callsign.length > maxLength)
+        return t('validation.tooLong', { count: maxLength, length: callsign.length });
+      return null;
+    },
+  );
+}
+
+/** An email address. Append `.empty('')` to make it optional. */
+export function createEmailRule(t) {
+  return Joi.string()
+    .trim()
+    .email({ tlds: false })
+    .messages({
+      'string.empty': t('validation.emailRequired'),
+      'string.email': t('validation.emailInvalid'),
+    });
+}
+
+/** The emailed sign-in code. The server accepts the digits of any script. */
+export function createSignInCodeRule(t) {
+  return createRule(normaliseCode, (code) =>
+    countCodePoints(code) === SIGN_IN_CODE_LENGTH && /^\p{Nd}+$/u.test(code)
+      ? null
+      : t('validation.signInCode', { count: SIGN_IN_CODE_LENGTH }),
+  );
+}
+
+/** An invite code, or a pasted invite link. */
+export function createInviteCodeRule(t) {
+  return createRule(extractInviteCode, (code) =>
+    countCodePoints(code) === INVITE_CODE_LENGTH
+      ? null
+      : t('validation.inviteCode', { count: INVITE_CODE_LENGTH }),
+  );
+}
+
+/** A whole number within the limits `{minimum, maximum}`. */
+export function createIntegerRule(t, { minimum, maximum }) {
+  return Joi.number()
+    .integer()
+    .min(minimum)
+    .max(maximum)
+    .messages({ '*': t('validation.integerRange', { minimum, maximum }) });
+}
+
+/** The address of a server. */
+export function createServerUrlRule(t) {
+  return createRule(parseServerUrl, (serverUrl) => {
+    if (serverUrl === null) return t('validation.serverUrlInvalid');
+    return isSecureServerUrl(serverUrl) ? null : t('validation.serverUrlInsecure');
+  });
+}

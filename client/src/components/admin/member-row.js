@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '~/components/avatar';
+import { Badge } from '~/components/badge';
+import { ListRow } from '~/components/list-row';
+import { useRoleLabels } from '~/hooks/use-role-labels';
+import { useSession } from '~/hooks/use-session';
+
+/** A member with their role and callsign. The other props go to ListRow. */
+export function MemberRow({ member, ...props }) {
+  const { t } = useTranslation();
+  const { userId } = useSession();
+  const roleLabels = useRoleLabels();
+  return (
+    <ListRow
+      leading={<Avatar userId={member.userId} name={member.displayName} photoUrl={member.photoUrl} />}
+      title={member.displayName ?? t('admin.members.unnamed')}
+      subtitle={[roleLabels[member.role], member.callsign].filter(Boolean).join(' · ')}
+      badge={member.userId === userId ? <Badge label={t('admin.members.you')} /> : null}
+      {...props}
+    />
+  );
+}

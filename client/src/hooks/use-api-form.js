@@ -1,0 +1,40 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import Joi from 'joi';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '~/api/error-message';
+
+/**
+ * A form whose valid values go to `onSubmit`. When that rejects with an `ApiError`, the input stays and the
+ * message appears beside its field, or else in `formError`.
+ *
+ * @param {object} options
+ * @param {Record<string, import('joi').Schema>} options.rules Fields without a rule pass unchanged.
+ * @param {object} options.defaultValues
+ * @param {(values: object) => Promise<unknown>} options.onSubmit
+ * @param {Record<string, string>} [options.fieldByErrorCode] The field that each API error code concerns.
+ */
+export function useApiForm({ rules, defaultValues, onSubmit, fieldByErrorCode = {} }) {
+  const { t } = useTranslation();
+  const { control, handleSubmit, setError, reset, formState } = useForm({
+    defaultValues,
+    resolver: joiResolver(Joi.object(rules).unknown()),
+  });
+  const { isSubmitting, isSubmitted, isDirty, errors } = formState;
+
+  function showError(error) {
+    const fieldError = error.fields?.find(({ field }) => field in rules);
+    if (fieldError) {
+      setError(fieldError.field, { message: t([`errors.${fieldError.code}`, 'errors.validation_failed']) });
+    } else {
+      setError(fieldByErrorCode[error.code] ?? 'root', { message: getErrorMessage(error, t) });
+    }
+  }
+
+  const submitValues = handleSubmit((values) => onSubmit(values).catch(showError));
+  // The keyboard's Enter key stays active while the button shows its spinner.
+  const submit = () => (isSubmitting ? undefined : submitValues());
+
+  return { control, submit, reset, isSubmitting, isSubmitted, isDirty, formError: errors.root?.message };
+}
