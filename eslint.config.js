@@ -120,7 +120,13 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.mjs', 'e2e/**', '**/*config.js', 'client/{plugins,tests}/**', 'client/modules/*/tests/**'],
+    files: [
+      '**/*.mjs',
+      '{e2e,bench,dev/client/tests}/**',
+      '**/*config.js',
+      'client/{plugins,tests}/**',
+      'client/modules/*/tests/**',
+    ],
     languageOptions: { globals: globals.node },
   },
   {
@@ -129,7 +135,7 @@ module.exports = defineConfig([
   },
   {
     // Playwright requires a destructuring pattern as a fixture's first parameter, and names a callback `use`.
-    files: ['e2e/**'],
+    files: ['{e2e,bench}/**'],
     rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
 ]);

@@ -46,12 +46,15 @@ export function measureCorrelation(samples, reference) {
   );
 }
 
-/** Returns the median delay from the `microphone` recording to the `output` recording, in milliseconds. */
-export function measureLatencyMs(microphone, output) {
-  return getMedian(
-    getAudibleSegments(output.samples).map(
-      ({ offset, segment }) =>
-        output.getTimeMs(offset) - microphone.getTimeMs(findSegment(segment, microphone.samples).offset),
-    ),
+/** Returns each segment's delay from the `microphone` recording to the `output` recording, in milliseconds. */
+export function measureLatenciesMs(microphone, output) {
+  return getAudibleSegments(output.samples).map(
+    ({ offset, segment }) =>
+      output.getTimeMs(offset) - microphone.getTimeMs(findSegment(segment, microphone.samples).offset),
   );
+}
+
+/** Returns the median of `measureLatenciesMs`. */
+export function measureLatencyMs(microphone, output) {
+  return getMedian(measureLatenciesMs(microphone, output));
 }
