@@ -1,3 +1,5 @@
+import { shallowEqual } from 'react-redux';
+
 import {
   HIDDEN_AFTER_MS,
   LOW_ACCURACY_M,
@@ -78,4 +80,9 @@ export function mergeFixes(fixes, updates) {
 export function localiseFixes(fixes, { serverTime, nowMs }) {
   const clockOffsetMs = nowMs - Date.parse(serverTime);
   return fixes.map((fix) => ({ ...fix, recordedAtMs: Date.parse(fix.recordedAt) + clockOffsetMs }));
+}
+
+/** The `memo` comparison of a component with an `entry` prop, which is a new object on every update. */
+export function areEntryPropsEqual({ entry: previousEntry, ...previous }, { entry: nextEntry, ...next }) {
+  return shallowEqual(previousEntry, nextEntry) && shallowEqual(previous, next);
 }

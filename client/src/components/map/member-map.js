@@ -1,0 +1,113 @@
+import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { ClusterMarker } from '~/components/map/cluster-marker';
+import { ClusterSheet } from '~/components/map/cluster-sheet';
+import { MemberMarker } from '~/components/map/member-marker';
+import { useRuntime } from '~/contexts/runtime-context';
+import { useTheme } from '~/contexts/theme-context';
+import { useSession } from '~/hooks/use-session';
+import { STREET_ZOOM, getFittingCamera } from '~/location/camera';
+import { clusterEntries } from '~/location/clustering';
+
+/** Half a capsule, so that a fitted marker is whole. */
+const MARKER_PADDING = { horizontal: 96, vertical: 36 };
+/** Members who still cluster at this zoom stand together, and are offered as a list. */
+const MAX_CLUSTER_ZOOM = 18;
+const TRAIL_WIDTH = 4;
+
+const getPositions = (entries) => entries.map((entry) => entry.fix);
+
+/** The map of `MapCanvas`, once its `size` is known. */
+export function MemberMap({ ref, size, entries, selectedUserId, trail, insets, tiles, isInteractive, onSelect }) {
+  const { MapView, Polyline } = useRuntime().adapters.map;
+  const { colors, scheme } = useTheme();
+  const ownUserId = useSession().userId;
+  const isAnimated = !useReducedMotion();
+  const mapRef = useRef(null);
+
+  const getCamera = (positions, { maxZoom, bottomInset = insets.bottom } = {}) =>
+    getFittingCamera(positions, {
+      size,
+      maxZoom,
+      padding: {
+        horizontal: MARKER_PADDING.horizontal,
+        top: insets.top + MARKER_PADDING.vertical,
+        bottom: bottomInset + MARKER_PADDING.vertical,
+      },
+    });
+
+  const [initialCamera] = useState(() => getCamera(getPositions(entries)));
+  const [camera, setCamera] = useState(initialCamera);
+  const [clusterUserIds, setClusterUserIds] = useState(null);
+  const { singles, clusters } = useMemo(() => {
+    const isPinned = (entry) => entry.isSos || entry.isSpeaking || entry.userId === selectedUserId;
+    return clusterEntries(entries, { camera, size, isPinned });
+  }, [entries, camera, size, selectedUserId]);
+
+  function moveCamera(nextCamera) {
+    mapRef.current.moveCamera(nextCamera);
+    setCamera(nextCamera);
+  }
+
+  function expandCluster(clusterId) {
+    const members = clusters.find(({ id }) => id === clusterId).entries;
+    if (camera.zoom >= MAX_CLUSTER_ZOOM - 0.5) setClusterUserIds(members.map((entry) => entry.userId));
+    else moveCamera(getCamera(getPositions(members), { maxZoom: MAX_CLUSTER_ZOOM }));
+  }
+
+  // Markers get a handler that never changes, so that one fix does not render the others.
+  const expandClusterRef = useRef(null);
+  const handleClusterPress = useCallback((clusterId) => expandClusterRef.current(clusterId), []);
+  const hasFittedRef = useRef(entries.length > 0);
+  useEffect(() => {
+    expandClusterRef.current = expandCluster;
+    if (hasFittedRef.current || entries.length === 0) return;
+    hasFittedRef.current = true;
+    moveCamera(getCamera(getPositions(entries)));
+  });
+
+  useImperativeHandle(ref, () => ({
+    fitPositions: (positions, options) => moveCamera(getCamera(positions, options)),
+    centerPosition: (position, options) =>
+      moveCamera(getCamera([position], { maxZoom: Math.max(camera.zoom, STREET_ZOOM), ...options })),
+  }));
+
+  return (
+    <>
+      <MapView
+        ref={mapRef}
+        initialCamera={initialCamera}
+        scheme={scheme}
+        bottomInset={insets.bottom}
+        isInteractive={isInteractive}
+        onCameraChange={setCamera}
+        onTilesLoaded={tiles.onLoaded}
+        onError={tiles.onError}
+        onPress={() => onSelect(null)}
+      >
+        {trail?.length > 1 ? <Polyline positions={trail} color={colors.trail} width={TRAIL_WIDTH} /> : null}
+        {clusters.map(({ id, lat, lng, entries: members }) => (
+          <ClusterMarker key={id} id={id} lat={lat} lng={lng} count={members.length} onPress={handleClusterPress} />
+        ))}
+        {singles.map((entry) => (
+          <MemberMarker
+            key={entry.userId}
+            entry={entry}
+            isOwn={entry.userId === ownUserId}
+            isSelected={entry.userId === selectedUserId}
+            isAnimated={isAnimated}
+            onSelect={onSelect}
+          />
+        ))}
+      </MapView>
+      {clusterUserIds ? (
+        <ClusterSheet
+          entries={entries.filter((entry) => clusterUserIds.includes(entry.userId))}
+          onSelect={onSelect}
+          onClose={() => setClusterUserIds(null)}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { Avatar } from '~/components/avatar';
+import { Badge } from '~/components/badge';
+import { Button } from '~/components/button';
+import { IconButton } from '~/components/icon-button';
+import { MemberStats } from '~/components/map/member-stats';
+import { MemberStatusText } from '~/components/map/member-status-text';
+import { TrailRow } from '~/components/map/trail-row';
+import { Text } from '~/components/text';
+import { FLOATING_SHADOW } from '~/constants/theme';
+
+const DISMISS_DISTANCE = 48;
+
+/**
+ * The card of one located member. It is not modal, so the map stays live and PTT stays in reach. Without
+ * `onCenter` and `onShowTrail` there is no map to move. `children` are further buttons.
+ */
+export function MemberSheet({ entry, origin, trail, onCenter, onShowTrail, onClose, children }) {
+  const { t } = useTranslation();
+  const { userId, displayName, callsign, photoUrl, isOnline } = entry.member;
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(8)
+    .onEnd(({ translationY }) => translationY > DISMISS_DISTANCE && onClose());
+
+  return (
+    <View
+      role="region"
+      aria-label={displayName}
+      className="shrink rounded-[28px] bg-card"
+      style={FLOATING_SHADOW}
+      onAccessibilityEscape={onClose}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false} className="px-3 pb-2.5 pt-2">
+          <View className="mb-1 h-1 w-10 self-center rounded-full bg-control" />
+          <View className="flex-row items-center gap-3">
+            <Avatar userId={userId} name={displayName} photoUrl={photoUrl} size={52} isOnline={isOnline} />
+            <View className="flex-1 gap-0.5">
+              <View className="flex-row items-center gap-2">
+                <Text variant="title" role="heading" aria-level={2} numberOfLines={1} className="shrink">
+                  {displayName}
+                </Text>
+                {callsign ? <Badge label={callsign} /> : null}
+              </View>
+              <MemberStatusText entry={entry} />
+            </View>
+            <IconButton icon="x" variant="plain" tone="muted" label={t('ui.close')} onPress={onClose} />
+          </View>
+        </View>
+      </GestureDetector>
+      <ScrollView>
+        <View className="gap-1.5 px-3 pb-3">
+          <MemberStats entry={entry} origin={origin} />
+          <TrailRow trail={trail} onShow={onShowTrail} />
+          {onCenter || children ? (
+            <View className="flex-row gap-2 pt-1">
+              {onCenter ? (
+                <Button
+                  variant="secondary"
+                  icon="crosshair"
+                  label={t('map.sheet.center')}
+                  onPress={onCenter}
+                  className="flex-1"
+                />
+              ) : null}
+              {children}
+            </View>
+          ) : null}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
