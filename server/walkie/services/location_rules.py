@@ -5,10 +5,9 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 
+from walkie.limits import TRAIL_RETENTION
+
 EARTH_RADIUS_M = 6_371_008.8
-TRAIL_RETENTION = timedelta(hours=24)
-HIDDEN_AFTER = timedelta(minutes=30)
-LOW_ACCURACY_M = 100.0
 # A smaller difference between `sentAt` and the server's clock is network delay, not a wrong clock.
 MAX_TRANSIT_DELAY = timedelta(seconds=10)
 # A receiver that reacquires satellites corrects itself by hundreds of metres; that is not a jump.
@@ -46,7 +45,7 @@ def get_distance_m(start: Fix, end: Fix) -> float:
 
 
 def get_clock_offset(*, sent_at: datetime | None, newest_at: datetime | None, now: datetime) -> timedelta:
-    """Returns what to add to a batch's times to put them on the server's clock, none of them after `now`."""
+    """Return what to add to a batch's times to put them on the server's clock, none of them after `now`."""
     offset = timedelta() if sent_at is None else now - sent_at
     if abs(offset) <= MAX_TRANSIT_DELAY:
         offset = timedelta()
@@ -54,15 +53,15 @@ def get_clock_offset(*, sent_at: datetime | None, newest_at: datetime | None, no
 
 
 def correct_fix_times(fixes: Sequence[Fix], *, sent_at: datetime | None, now: datetime) -> list[Fix]:
-    """Returns `fixes` on the server's clock, oldest first, without those older than the trail.
+    """Return `fixes` on the server's clock, oldest first, without those older than the trail.
 
     Fixes dated after the batch was sent come from a clock that was ahead, and are moved back as a group, so
     that they neither outrank later fixes nor drag the correctly dated ones along.
     """
-    horizon = (sent_at or now) + MAX_TRANSIT_DELAY
+    device_now = sent_at or now
     corrected: list[Fix] = []
     for is_ahead in (False, True):
-        group = [fix for fix in fixes if (fix.recorded_at > horizon) == is_ahead]
+        group = [fix for fix in fixes if (fix.recorded_at - device_now > MAX_TRANSIT_DELAY) == is_ahead]
         newest_at = max((fix.recorded_at for fix in group), default=None)
         offset = get_clock_offset(sent_at=sent_at, newest_at=newest_at, now=now)
         corrected += [
@@ -73,6 +72,12 @@ def correct_fix_times(fixes: Sequence[Fix], *, sent_at: datetime | None, now: da
     return sorted(corrected, key=lambda fix: fix.recorded_at)
 
 
+def correct_stop_time(stopped_at: datetime, *, sent_at: datetime | None, now: datetime) -> datetime:
+    """Return the time at which sharing stopped, on the server's clock."""
+    offset = get_clock_offset(sent_at=sent_at, newest_at=stopped_at, now=now)
+    return now - min(now - stopped_at - offset, TRAIL_RETENTION)
+
+
 def is_reachable(start: Fix, end: Fix) -> bool:
     speed_mps = max(MAX_GROUND_SPEED_MPS, (end.speed_mps or 0) * REPORTED_SPEED_MARGIN)
     elapsed_s = (end.recorded_at - start.recorded_at).total_seconds()
@@ -81,7 +86,7 @@ def is_reachable(start: Fix, end: Fix) -> bool:
 
 
 def advance_track(track: Track, fix: Fix) -> Track:
-    """Applies `fix`. An impossible jump moves the position only once a later fix agrees with it."""
+    """Apply `fix`. An impossible jump moves the position only once a later fix agrees with it."""
     if track.latest is None:
         return Track(latest=fix)
     if fix.recorded_at < track.latest.recorded_at:
@@ -94,7 +99,7 @@ def advance_track(track: Track, fix: Fix) -> Track:
 
 
 def remove_jumps(fixes: Iterable[Fix]) -> list[Fix]:
-    """Returns `fixes` (oldest first) without the jumps that no later fix confirmed."""
+    """Return `fixes` (oldest first) without the jumps that no later fix confirmed."""
     track = Track()
     trail: list[Fix] = []
     for fix in fixes:

@@ -1,0 +1,92 @@
+"""Reads and erases members' locations. `LocationWriter` stores them."""
+
+import asyncio
+from collections.abc import Sequence
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import Row, delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from walkie.errors import MemberNotFoundError
+from walkie.limits import FIX_HIDDEN_AFTER, TRAIL_MAX_FIXES, TRAIL_RETENTION
+from walkie.models import LatestFix, Membership, MembershipStatus, TrailFix
+from walkie.schemas.location import LatestFixList, LocationFixResponse
+from walkie.services import permissions
+from walkie.services.events import queue_resource_change
+from walkie.services.location_rules import Fix, remove_jumps
+from walkie.services.location_storage import (
+    FIX_FIELD_NAMES,
+    build_latest_fix_response,
+    get_fix_values,
+    is_low_accuracy,
+    queue_location_events,
+)
+
+
+def build_fix_response(fix: Fix | TrailFix, *, org_id: str, user_id: str) -> LocationFixResponse:
+    return LocationFixResponse(
+        org_id=org_id, user_id=user_id, is_low_accuracy=is_low_accuracy(fix.accuracy_m), **get_fix_values(fix)
+    )
+
+
+async def list_latest_fixes(session: AsyncSession, *, membership: Membership, now: datetime) -> LatestFixList:
+    rows = await session.scalars(
+        select(LatestFix)
+        .where(LatestFix.org_id == membership.org_id, LatestFix.recorded_at > now - FIX_HIDDEN_AFTER)
+        .order_by(LatestFix.user_id)
+    )
+    return LatestFixList(items=[build_latest_fix_response(row) for row in rows], server_time=now)
+
+
+def build_trail(rows: Sequence[Row[*tuple[Any, ...]]], *, org_id: str, user_id: str) -> list[LocationFixResponse]:
+    fixes = remove_jumps(Fix(*row) for row in reversed(rows))
+    return [build_fix_response(fix, org_id=org_id, user_id=user_id) for fix in fixes]
+
+
+async def get_trail(
+    session: AsyncSession, *, membership: Membership, user_id: str, now: datetime
+) -> list[LocationFixResponse]:
+    """Return the last 24 hours of `user_id`, oldest first and without impossible jumps."""
+    permissions.require_trail_access(membership, user_id)
+    target = await session.get(Membership, (membership.org_id, user_id))
+    if target is None or target.status is not MembershipStatus.ACTIVE:
+        raise MemberNotFoundError(f"user {user_id} is not a member of organisation {membership.org_id}")
+
+    result = await session.execute(
+        select(*(getattr(TrailFix, name) for name in FIX_FIELD_NAMES))
+        .where(TrailFix.org_id == membership.org_id, TrailFix.user_id == user_id)
+        .where(TrailFix.recorded_at > now - TRAIL_RETENTION)
+        .order_by(TrailFix.recorded_at.desc())
+        .limit(TRAIL_MAX_FIXES)
+    )
+    # A whole day is 17,280 fixes, too much work for the event loop that relays audio.
+    return await asyncio.to_thread(build_trail, result.all(), org_id=membership.org_id, user_id=user_id)
+
+
+async def list_user_fixes(session: AsyncSession, *, user_id: str) -> list[LocationFixResponse]:
+    """Return every stored fix of a user, for their data export."""
+    rows = await session.scalars(select(TrailFix).where(TrailFix.user_id == user_id).order_by(TrailFix.recorded_at))
+    return [build_fix_response(row, org_id=row.org_id, user_id=user_id) for row in rows]
+
+
+async def mark_sharing_stopped(session: AsyncSession, *, user_id: str, now: datetime) -> None:
+    """Label the user's markers "Sharing off". A device that still shares clears that with its next fix."""
+    rows = await session.scalars(
+        update(LatestFix).where(LatestFix.user_id == user_id).values(sharing_stopped_at=now).returning(LatestFix)
+    )
+    queue_location_events(session, rows.all(), now=now)
+
+
+async def erase_member_fixes(session: AsyncSession, *, org_id: str, user_id: str) -> None:
+    """Erase the fixes of a membership that this transaction has ended."""
+    # The membership's row lock must come first: it waits for a write in progress and excludes later ones.
+    await session.flush()
+    for model in (LatestFix, TrailFix):
+        await session.execute(delete(model).where(model.org_id == org_id, model.user_id == user_id))
+    queue_resource_change(session, "locations", org_id=org_id)
+
+
+async def prune_fixes(session: AsyncSession, *, now: datetime) -> None:
+    for model in (LatestFix, TrailFix):
+        await session.execute(delete(model).where(model.recorded_at <= now - TRAIL_RETENTION))
