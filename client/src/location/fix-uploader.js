@@ -1,3 +1,5 @@
+import { createTimeout } from '~/utils/timeout';
+
 export const ACKNOWLEDGEMENT_TIMEOUT_MS = 4000;
 export const UPLOAD_RETRY_DELAY_MS = 15_000;
 const MAX_SOCKET_FIX_COUNT = 2;
@@ -23,7 +25,7 @@ function createBatch({ fixes, stoppedAtMs }, nowMs) {
  */
 export function createFixUploader({ queue, api, radio, session, clock, getConnectedOrgId }) {
   let runningUpload = null;
-  let retryTimerId = null;
+  const retryTimeout = createTimeout(clock);
   let lastRequestNumber = 0;
 
   function sendOverSocket(batch) {
@@ -54,8 +56,7 @@ export function createFixUploader({ queue, api, radio, session, clock, getConnec
   }
 
   async function emptyQueue() {
-    if (retryTimerId !== null) clock.clearTimeout(retryTimerId);
-    retryTimerId = null;
+    retryTimeout.cancel();
     const getNextSegment = () => queue.getNewestSegment(session.getSnapshot().userId);
     try {
       for (let segment = getNextSegment(); segment; segment = getNextSegment()) {
@@ -63,7 +64,7 @@ export function createFixUploader({ queue, api, radio, session, clock, getConnec
         await queue.acknowledgeSegment(segment);
       }
     } catch {
-      retryTimerId = clock.setTimeout(uploadQueuedFixes, UPLOAD_RETRY_DELAY_MS);
+      retryTimeout.start(uploadQueuedFixes, UPLOAD_RETRY_DELAY_MS);
     }
   }
 

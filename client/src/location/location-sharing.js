@@ -1,11 +1,17 @@
 import { shallowEqual } from 'react-redux';
 
 import { updateSettings } from '~/redux/settings-slice';
+import { createEmitter } from '~/utils/emitter';
 
 import { openFixQueue } from './fix-queue';
 import { createFixSampler, parseLocation } from './fix-sampler';
 import { createFixUploader } from './fix-uploader';
 import { createTracker, isAccessUsable } from './tracker';
+
+const STALL_NOTIFICATION_ID = 'location-stalled';
+
+// The watchdog and the next write retry what failed, so a failure is only logged.
+const reportError = (error) => console.warn('Location sharing operation failed:', error);
 
 /**
  * Starts the service that shares this device's location while the user is signed in, on duty and has sharing
@@ -13,8 +19,7 @@ import { createTracker, isAccessUsable } from './tracker';
  */
 export function startLocationSharing({ adapters, api, i18n, radio, ready, session, store }) {
   const { appState, clock, location, network, notifications, storage } = adapters;
-  const { reportError } = adapters.crashReporter;
-  const listeners = new Set();
+  const changes = createEmitter();
   let snapshot = { access: null, isStalled: false };
   /** Who shares with whom and how often; null while not sharing. */
   let target;
@@ -23,8 +28,9 @@ export function startLocationSharing({ adapters, api, i18n, radio, ready, sessio
   function updateSnapshot(patch) {
     const nextSnapshot = { ...snapshot, ...patch };
     if (shallowEqual(snapshot, nextSnapshot)) return;
+    if (snapshot.isStalled && !nextSnapshot.isStalled) notifications.cancel(STALL_NOTIFICATION_ID);
     snapshot = nextSnapshot;
-    listeners.forEach((listener) => listener());
+    changes.emit();
   }
 
   const tracker = createTracker({
@@ -36,10 +42,10 @@ export function startLocationSharing({ adapters, api, i18n, radio, ready, sessio
     getNotification: () => ({ title: i18n.t('map.notification.title'), body: i18n.t('map.notification.body') }),
     onStall: () =>
       notifications.show({
-        id: 'location-stalled',
+        id: STALL_NOTIFICATION_ID,
+        topic: 'location',
         title: i18n.t('map.stalled.title'),
         body: i18n.t('map.stalled.body'),
-        url: '/map',
       }),
   });
 
@@ -116,10 +122,7 @@ export function startLocationSharing({ adapters, api, i18n, radio, ready, sessio
 
   return {
     getSnapshot: () => snapshot,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: changes.subscribe,
     /** Shows the system's permission prompts, where it still allows them. */
     requestAccess,
     /** Turns sharing on, and asks for the permission if it was never asked for. */

@@ -78,8 +78,12 @@ export function mergeFixes(fixes, updates) {
 
 /** Adds `recordedAtMs` on this device's clock, so that a wrong clock here does not distort ages. */
 export function localiseFixes(fixes, { serverTime, nowMs }) {
-  const clockOffsetMs = nowMs - Date.parse(serverTime);
-  return fixes.map((fix) => ({ ...fix, recordedAtMs: Date.parse(fix.recordedAt) + clockOffsetMs }));
+  const serverTimeMs = Date.parse(serverTime);
+  return fixes.map((fix) => ({
+    ...fix,
+    serverTimeMs,
+    recordedAtMs: nowMs - (serverTimeMs - Date.parse(fix.recordedAt)),
+  }));
 }
 
 /** The `memo` comparison of a component with an `entry` prop, which is a new object on every update. */

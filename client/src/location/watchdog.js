@@ -1,3 +1,5 @@
+import { createTimeout } from '~/utils/timeout';
+
 const MIN_TIMEOUT_MS = 45_000;
 const TIMEOUT_INTERVAL_COUNT = 2.5;
 
@@ -8,25 +10,14 @@ export function getWatchdogTimeoutMs(intervalMs) {
 
 /** Returns a watchdog that calls `onTimeout(timeoutCount)` after each timeout since the last `reset`. */
 export function createWatchdog({ clock, onTimeout }) {
-  let timerId = null;
-
-  function stop() {
-    if (timerId !== null) clock.clearTimeout(timerId);
-    timerId = null;
-  }
+  const timeout = createTimeout(clock);
 
   function scheduleTimeout(timeoutMs, timeoutCount) {
-    timerId = clock.setTimeout(() => {
+    timeout.start(() => {
       scheduleTimeout(timeoutMs, timeoutCount + 1);
       onTimeout(timeoutCount);
     }, timeoutMs);
   }
 
-  return {
-    stop,
-    reset(intervalMs) {
-      stop();
-      scheduleTimeout(getWatchdogTimeoutMs(intervalMs), 1);
-    },
-  };
+  return { stop: timeout.cancel, reset: (intervalMs) => scheduleTimeout(getWatchdogTimeoutMs(intervalMs), 1) };
 }

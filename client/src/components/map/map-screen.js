@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOrganisation } from '~/api/organisations';
 import { IconButton } from '~/components/icon-button';
@@ -19,7 +20,6 @@ import { useMapTiles } from '~/hooks/use-map-tiles';
 import { useMemberLocations } from '~/hooks/use-member-locations';
 import { useOwnPosition } from '~/hooks/use-own-position';
 import { useSession } from '~/hooks/use-session';
-import { useTopInset } from '~/hooks/use-top-inset';
 import { useTrail } from '~/hooks/use-trail';
 
 const TOOLBAR_HEIGHT = 60;
@@ -31,7 +31,7 @@ export function MapScreen() {
   const ownUserId = useSession().userId;
   const isWide = useIsWide();
   const isScreenReaderOn = useIsScreenReaderOn();
-  const topInset = useTopInset() + PAGE_PADDING;
+  const topInset = useSafeAreaInsets().top + PAGE_PADDING;
   const bottomInset = useBottomInset();
   const mapRef = useRef(null);
   const [toolbarHeight, setToolbarHeight] = useState(TOOLBAR_HEIGHT);

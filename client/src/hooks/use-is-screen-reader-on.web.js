@@ -1,0 +1,4 @@
+/** Browsers do not reveal a screen reader, and react-native-web always claims one. */
+export function useIsScreenReaderOn() {
+  return false;
+}
