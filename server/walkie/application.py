@@ -17,6 +17,7 @@ from walkie.routes import ROUTERS
 from walkie.routes.error_handlers import add_error_handlers
 from walkie.routes.middleware import BodyLimitMiddleware, DefaultHeadersMiddleware
 from walkie.schemas.base import ErrorResponse
+from walkie.services.location_writer import LocationWriter
 from walkie.services.mail import Mailer
 from walkie.services.rate_limits import RateLimiter
 from walkie.settings import Settings
@@ -42,12 +43,14 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         presence=realtime.hub,
         mailer=mailer,
         rate_limiter=RateLimiter(adapters.clock),
+        location_writer=LocationWriter(database, adapters.clock),
     )
 
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         async with AsyncExitStack() as stack:
             stack.push_async_callback(database.close)
+            stack.push_async_callback(context.location_writer.close)
             await realtime.start()
             stack.push_async_callback(realtime.stop)
             stack.push_async_callback(mailer.outbox.close)

@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from walkie.adapters import Adapters
 from walkie.adapters.clock import Clock
 from walkie.database import Database
+from walkie.services.location_writer import LocationWriter
 from walkie.services.mail import Mailer
 from walkie.services.presence import PresenceReader
 from walkie.services.rate_limits import RateLimiter
@@ -19,6 +20,7 @@ class AppContext:
     presence: PresenceReader
     mailer: Mailer
     rate_limiter: RateLimiter
+    location_writer: LocationWriter
 
     @property
     def clock(self) -> Clock:

@@ -5,6 +5,7 @@ from walkie.models.channel import Channel, ChannelAccess
 from walkie.models.direct_session import DirectSession, DirectSessionKind, DirectSessionState
 from walkie.models.dispatch import MissedBroadcast, PendingMove
 from walkie.models.invite import Invite
+from walkie.models.location import LatestFix, TrailFix
 from walkie.models.organisation import Membership, MembershipStatus, Organisation, Plan, Role
 from walkie.models.outbox import OutboxEntry, OutgoingMail
 from walkie.models.sign_in import AuthorizationRequest, ExchangeCode, SignInCode
@@ -22,6 +23,7 @@ __all__ = [
     "ExchangeCode",
     "Identity",
     "Invite",
+    "LatestFix",
     "Membership",
     "MembershipStatus",
     "MissedBroadcast",
@@ -32,6 +34,7 @@ __all__ = [
     "Plan",
     "Role",
     "SignInCode",
+    "TrailFix",
     "Transmission",
     "TransmissionKind",
     "User",

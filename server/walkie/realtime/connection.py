@@ -33,6 +33,11 @@ class Connection:
     topics: tuple[str, ...] = ()
     stream: Stream | None = None
 
+    def __post_init__(self) -> None:
+        # A client of the plain JSON protocol receives `loc` without knowing about `watch`.
+        if not self.is_binary:
+            self.topics = ("loc",)
+
     def get_subscribed_keys(self) -> set[str]:
         """Return the keys that the client subscribed to, which exclude the broadcast key."""
         return {key for key in (self.selected_key, self.direct_key, *self.scan_keys) if key}

@@ -11,6 +11,7 @@ from walkie.schemas.base import Identifier, Schema
 from walkie.schemas.broadcasts import BroadcastReportEvent, MissedBroadcastsEvent
 from walkie.schemas.channel_moves import ChannelMovedEvent
 from walkie.schemas.direct_sessions import DirectStateEvent
+from walkie.schemas.location import LocationAcknowledgement, LocationEvent, LocationRequest
 
 BROADCAST_KEY = "broadcast"
 BINARY_SUBPROTOCOL = "walkie.v1.binary"
@@ -212,6 +213,7 @@ ClientMessage = Annotated[
     | FloorReleaseRequest
     | WatchRequest
     | MoveAcknowledgement
+    | LocationRequest
     | HeartbeatEvent
     | AudioFrame,
     Field(discriminator="type"),
@@ -233,6 +235,8 @@ ServerMessage = Annotated[
     | ChannelMovedEvent
     | BroadcastReportEvent
     | MissedBroadcastsEvent
+    | LocationEvent
+    | LocationAcknowledgement
     | HeartbeatEvent
     | AudioFrame
     | ErrorEvent,

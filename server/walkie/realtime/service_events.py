@@ -16,6 +16,7 @@ from walkie.realtime.connection import Connection
 from walkie.realtime.errors import InternalError, build_error_event
 from walkie.realtime.tasks import BackgroundTasks
 from walkie.schemas.base import Schema
+from walkie.schemas.location import LocationAcknowledgement, LocationRequest
 from walkie.services import broadcasts, channel_moves, direct_sessions, memberships
 
 # Both kinds of function run in a transaction, and return the events to send back once it has committed.
@@ -60,21 +61,37 @@ class ServiceQueue:
     def queue_event(self, event: Schema) -> None:
         if self._pending_count >= limits.SOCKET_MAX_PENDING_EVENTS:
             raise RateLimitedError(f"{self._pending_count} earlier events are still pending", retry_after_s=1)
+        if isinstance(event, LocationRequest):
+            self._start_work(self._record_locations(event))
+            return
         handler = EVENT_HANDLERS[type(event)]
         self._queue_operation(lambda session, membership: handler(self._context, session, membership, event))
 
     def _queue_operation(self, operation: PendingEventLoader) -> None:
-        self._pending_count += 1
-        self._tasks.start_task(self._run_operation(operation))
+        self._start_work(self._run_transaction(operation))
 
-    async def _run_operation(self, operation: PendingEventLoader) -> None:
+    def _start_work(self, work: Awaitable[Sequence[Schema]]) -> None:
+        self._pending_count += 1
+        self._tasks.start_task(self._send_replies(work))
+
+    async def _run_transaction(self, operation: PendingEventLoader) -> Sequence[Schema]:
+        async with self._lock, self._context.database.begin() as session:
+            membership = await memberships.get_active_membership(
+                session, org_id=self._connection.org_id, user_id=self._connection.user_id
+            )
+            return await operation(session, membership)
+
+    async def _record_locations(self, event: LocationRequest) -> Sequence[Schema]:
+        """Fixes need no transaction here: the writer checks the memberships of a batch in one query."""
+        await self._context.location_writer.record_upload(
+            event, org_id=self._connection.org_id, user_id=self._connection.user_id
+        )
+        return [LocationAcknowledgement(request_id=event.request_id)] if event.request_id else []
+
+    async def _send_replies(self, work: Awaitable[Sequence[Schema]]) -> None:
         connection = self._connection
         try:
-            async with self._lock, self._context.database.begin() as session:
-                membership = await memberships.get_active_membership(
-                    session, org_id=connection.org_id, user_id=connection.user_id
-                )
-                replies = await operation(session, membership)
+            replies = await work
         except DomainError as error:
             replies = [build_error_event(error)]
         except Exception:

@@ -5,6 +5,7 @@ from walkie.routes import (
     direct_sessions,
     health,
     invites,
+    locations,
     members,
     organisations,
     users,
@@ -20,4 +21,5 @@ ROUTERS = (
     channels.router,
     channel_moves.router,
     direct_sessions.router,
+    locations.router,
 )

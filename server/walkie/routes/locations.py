@@ -23,7 +23,7 @@ router = APIRouter(tags=["locations"])
 async def get_detached_membership(
     org_id: PathId, credentials: BearerCredentials, context: Context, now: Now
 ) -> Membership:
-    """Authorise in a transaction of its own, so that the request holds no connection while it awaits the writer."""
+    """Authorise in a separate transaction, so that no connection is held while awaiting the writer."""
     async with context.database.begin() as session:
         user_session = await get_current_session(credentials, session, context, now)
         return await get_active_membership(org_id, user_session.user, session)
@@ -31,9 +31,13 @@ async def get_detached_membership(
 
 @router.post("/orgs/{org_id}/locations")
 async def upload_locations(
-    body: LocationUpload, membership: Annotated[Membership, Depends(get_detached_membership)], context: Context
+    body: LocationUpload,
+    membership: Annotated[Membership, Depends(get_detached_membership)],
+    context: Context,
 ) -> LocationUploadResponse:
-    return await context.location_writer.record_upload(body, org_id=membership.org_id, user_id=membership.user_id)
+    return await context.location_writer.record_upload(
+        body, org_id=membership.org_id, user_id=membership.user_id
+    )
 
 
 @router.get("/orgs/{org_id}/locations")

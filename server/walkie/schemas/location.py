@@ -27,11 +27,13 @@ def discard_invalid(value: object, validate: ValidatorFunctionWrapHandler) -> ob
 
 
 def create_range_filter(maximum: float) -> Callable[[float | None], float | None]:
-    """Return a validator that maps the sentinels for "unknown" (-1, NaN) and values above `maximum` to None."""
+    """Return a validator that maps sentinels (-1, NaN) and values above `maximum` to None."""
     return lambda value: value if value is not None and 0 <= value <= maximum else None
 
 
-DeviceTime = Annotated[datetime, AfterValidator(lambda time: time if time.tzinfo else time.replace(tzinfo=UTC))]
+DeviceTime = Annotated[
+    datetime, AfterValidator(lambda time: time if time.tzinfo else time.replace(tzinfo=UTC))
+]
 
 
 class FixUpload(Schema):
@@ -62,7 +64,9 @@ class LocationUpload(Schema):
         list[Annotated[FixUpload | None, WrapValidator(discard_invalid)]],
         Field(max_length=LOCATION_BATCH_MAX_FIXES, description="An unusable fix is skipped."),
     ]
-    sent_at: Annotated[DeviceTime | None, Field(description="The device's clock, to correct its times.")] = None
+    sent_at: Annotated[DeviceTime | None, Field(description="The device's clock, to correct its times.")] = (
+        None
+    )
     sharing_stopped_at: DeviceTime | None = None
 
 

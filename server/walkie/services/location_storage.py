@@ -66,7 +66,7 @@ def queue_location_events(session: AsyncSession, rows: Sequence[LatestFix], *, n
 
 
 async def lock_active_members(session: AsyncSession, member_keys: set[MemberKey]) -> set[MemberKey]:
-    """Return those of `member_keys` that are active. Their removal waits for this transaction, and so erases it."""
+    """Return the active ones of `member_keys`. A removal waits for this lock, and so erases the write."""
     rows = await session.execute(
         select(Membership.org_id, Membership.user_id)
         .where(tuple_(Membership.org_id, Membership.user_id).in_(member_keys))
@@ -92,7 +92,9 @@ def apply_upload(row: LatestFix | None, upload: Upload) -> LatestFix | None:
     for name, value in get_fix_values(track.latest).items():
         setattr(row, name, value)
     row.suspect_fix = FIX_ADAPTER.dump_python(track.suspect, mode="json") if track.suspect else None
-    row.sharing_stopped_at = max(filter(None, (row.sharing_stopped_at, upload.sharing_stopped_at)), default=None)
+    row.sharing_stopped_at = max(
+        filter(None, (row.sharing_stopped_at, upload.sharing_stopped_at)), default=None
+    )
     return row
 
 
@@ -107,7 +109,9 @@ async def store_uploads(session: AsyncSession, uploads: Sequence[Upload], *, now
         for fix in upload.fixes
     ]
     if trail_values:
-        await session.execute(insert(TrailFix).on_conflict_do_nothing().execution_options(render_nulls=True), trail_values)
+        await session.execute(
+            insert(TrailFix).on_conflict_do_nothing().execution_options(render_nulls=True), trail_values
+        )
 
     stored_rows = await session.scalars(
         select(LatestFix).where(tuple_(LatestFix.org_id, LatestFix.user_id).in_(member_keys))
@@ -122,7 +126,9 @@ async def store_uploads(session: AsyncSession, uploads: Sequence[Upload], *, now
         columns = LatestFix.__table__.columns.keys()
         statement = insert(LatestFix).execution_options(render_nulls=True)
         await session.execute(
-            statement.on_conflict_do_update(index_elements=["org_id", "user_id"], set_=dict(statement.excluded)),
+            statement.on_conflict_do_update(
+                index_elements=["org_id", "user_id"], set_=dict(statement.excluded)
+            ),
             [{name: getattr(row, name) for name in columns} for row in rows.values()],
         )
     queue_location_events(session, list(rows.values()), now=now)

@@ -23,14 +23,18 @@ class LocationWriter:
         self._pending: deque[tuple[Upload, asyncio.Future[None]]] = deque()
         self._task: asyncio.Task[None] | None = None
 
-    async def record_upload(self, body: LocationUpload, *, org_id: str, user_id: str) -> LocationUploadResponse:
+    async def record_upload(
+        self, body: LocationUpload, *, org_id: str, user_id: str
+    ) -> LocationUploadResponse:
         """Store a member's upload, and return once it has committed.
 
         The caller must hold no database connection: enough waiting callers would leave none for the write.
         """
         now = self._clock.get_time()
         reported_fixes = [
-            Fix(**{**dict(fix), "recorded_at": fix.recorded_at or body.sent_at or now}) for fix in body.fixes if fix
+            Fix(**{**dict(fix), "recorded_at": fix.recorded_at or body.sent_at or now})
+            for fix in body.fixes
+            if fix
         ]
         fixes = correct_fix_times(reported_fixes, sent_at=body.sent_at, now=now)
         stopped_at = body.sharing_stopped_at and correct_stop_time(

@@ -8,11 +8,10 @@ from typing import Any
 from sqlalchemy import Row, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from walkie.errors import MemberNotFoundError
 from walkie.limits import FIX_HIDDEN_AFTER, TRAIL_MAX_FIXES, TRAIL_RETENTION
-from walkie.models import LatestFix, Membership, MembershipStatus, TrailFix
+from walkie.models import LatestFix, Membership, TrailFix
 from walkie.schemas.location import LatestFixList, LocationFixResponse
-from walkie.services import permissions
+from walkie.services import memberships, plans
 from walkie.services.events import queue_resource_change
 from walkie.services.location_rules import Fix, remove_jumps
 from walkie.services.location_storage import (
@@ -39,7 +38,9 @@ async def list_latest_fixes(session: AsyncSession, *, membership: Membership, no
     return LatestFixList(items=[build_latest_fix_response(row) for row in rows], server_time=now)
 
 
-def build_trail(rows: Sequence[Row[*tuple[Any, ...]]], *, org_id: str, user_id: str) -> list[LocationFixResponse]:
+def build_trail(
+    rows: Sequence[Row[*tuple[Any, ...]]], *, org_id: str, user_id: str
+) -> list[LocationFixResponse]:
     fixes = remove_jumps(Fix(*row) for row in reversed(rows))
     return [build_fix_response(fix, org_id=org_id, user_id=user_id) for fix in fixes]
 
@@ -48,10 +49,9 @@ async def get_trail(
     session: AsyncSession, *, membership: Membership, user_id: str, now: datetime
 ) -> list[LocationFixResponse]:
     """Return the last 24 hours of `user_id`, oldest first and without impossible jumps."""
-    permissions.require_trail_access(membership, user_id)
-    target = await session.get(Membership, (membership.org_id, user_id))
-    if target is None or target.status is not MembershipStatus.ACTIVE:
-        raise MemberNotFoundError(f"user {user_id} is not a member of organisation {membership.org_id}")
+    if user_id != membership.user_id:
+        plans.require_dispatcher(membership)
+        await memberships.get_target_membership(session, org_id=membership.org_id, user_id=user_id)
 
     result = await session.execute(
         select(*(getattr(TrailFix, name) for name in FIX_FIELD_NAMES))
@@ -66,14 +66,19 @@ async def get_trail(
 
 async def list_user_fixes(session: AsyncSession, *, user_id: str) -> list[LocationFixResponse]:
     """Return every stored fix of a user, for their data export."""
-    rows = await session.scalars(select(TrailFix).where(TrailFix.user_id == user_id).order_by(TrailFix.recorded_at))
+    rows = await session.scalars(
+        select(TrailFix).where(TrailFix.user_id == user_id).order_by(TrailFix.recorded_at)
+    )
     return [build_fix_response(row, org_id=row.org_id, user_id=user_id) for row in rows]
 
 
 async def mark_sharing_stopped(session: AsyncSession, *, user_id: str, now: datetime) -> None:
     """Label the user's markers "Sharing off". A device that still shares clears that with its next fix."""
     rows = await session.scalars(
-        update(LatestFix).where(LatestFix.user_id == user_id).values(sharing_stopped_at=now).returning(LatestFix)
+        update(LatestFix)
+        .where(LatestFix.user_id == user_id)
+        .values(sharing_stopped_at=now)
+        .returning(LatestFix)
     )
     queue_location_events(session, rows.all(), now=now)
 
