@@ -6,6 +6,7 @@ import uvicorn
 from fastapi import APIRouter, FastAPI
 
 from dev.server import logins
+from dev.server.demo_drivers import run_demo_drivers
 from dev.server.seed import seed_demo_data
 from dev.server.settings import DevSettings
 from walkie.adapters import create_adapters
@@ -19,7 +20,8 @@ from walkie.startup import prepare_database
 @asynccontextmanager
 async def run_demo(app: FastAPI) -> AsyncIterator[None]:
     await seed_demo_data(app.state.context)
-    yield
+    async with run_demo_drivers(app.state.context):
+        yield
 
 
 def create_dev_app(settings: DevSettings, clock: Clock) -> FastAPI:

@@ -23,10 +23,10 @@ def upgrade() -> None:
         sa.Column("heading_deg", sa.Double(), nullable=True),
         sa.Column("battery_level", sa.Double(), nullable=True),
         sa.ForeignKeyConstraint(
-            ["org_id"], ["organisations.id"], name=op.f("fk_latest_fixes_org_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_latest_fixes_user_id"), ondelete="CASCADE"
+            ["org_id", "user_id"],
+            ["memberships.org_id", "memberships.user_id"],
+            name=op.f("fk_latest_fixes_org_id_user_id"),
+            ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("org_id", "user_id", name=op.f("pk_latest_fixes")),
     )
@@ -43,10 +43,10 @@ def upgrade() -> None:
         sa.Column("heading_deg", sa.Double(), nullable=True),
         sa.Column("battery_level", sa.Double(), nullable=True),
         sa.ForeignKeyConstraint(
-            ["org_id"], ["organisations.id"], name=op.f("fk_trail_fixes_org_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_trail_fixes_user_id"), ondelete="CASCADE"
+            ["org_id", "user_id"],
+            ["memberships.org_id", "memberships.user_id"],
+            name=op.f("fk_trail_fixes_org_id_user_id"),
+            ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("org_id", "user_id", "recorded_at", name=op.f("pk_trail_fixes")),
     )

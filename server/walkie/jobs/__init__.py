@@ -11,6 +11,7 @@ JOB_INTERVALS: dict[Callable[[AppContext], Awaitable[None]], timedelta] = {
     delivery.retry_mail: timedelta(seconds=5),
     maintenance.delete_expired_rate_counts: timedelta(minutes=1),
     maintenance.delete_expired_rows: timedelta(minutes=10),
+    maintenance.prune_location_fixes: timedelta(minutes=5),
     maintenance.finish_failed_deletions: timedelta(minutes=10),
 }
 

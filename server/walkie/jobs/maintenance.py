@@ -4,7 +4,7 @@ from sqlalchemy import delete
 
 from walkie.context import AppContext
 from walkie.models import AuthorizationRequest, ExchangeCode, Invite, SignInCode
-from walkie.services import account_deletion, sessions
+from walkie.services import account_deletion, locations, sessions
 
 
 async def delete_expired_rows(context: AppContext) -> None:
@@ -13,6 +13,11 @@ async def delete_expired_rows(context: AppContext) -> None:
         for model in (Invite, SignInCode, AuthorizationRequest, ExchangeCode):
             await session.execute(delete(model).where(model.expires_at <= now))
         await sessions.revoke_expired_sessions(session, now=now)
+
+
+async def prune_location_fixes(context: AppContext) -> None:
+    async with context.database.begin() as session:
+        await locations.prune_fixes(session, now=context.clock.get_time())
 
 
 async def finish_failed_deletions(context: AppContext) -> None:

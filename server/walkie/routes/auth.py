@@ -14,7 +14,7 @@ from walkie.schemas.auth import (
     TokenResponse,
 )
 from walkie.schemas.base import ItemList
-from walkie.services import email_sign_in, oidc_sign_in, sessions, sign_in
+from walkie.services import email_sign_in, locations, oidc_sign_in, sessions, sign_in
 from walkie.services.templates import render_template
 from walkie.services.translations import DEFAULT_LANGUAGE
 
@@ -45,7 +45,8 @@ async def refresh_session(
 
 
 @router.post("/sign-out", status_code=204)
-async def sign_out(user_session: CurrentSession, session: DatabaseSession) -> None:
+async def sign_out(user_session: CurrentSession, session: DatabaseSession, now: Now) -> None:
+    await locations.mark_sharing_stopped(session, user_id=user_session.user_id, now=now)
     await sessions.revoke_session(session, session_id=user_session.id)
 
 

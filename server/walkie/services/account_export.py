@@ -22,6 +22,8 @@ OWNER_COLUMNS: tuple[InstrumentedAttribute[Any], ...] = (
     models.Channel.created_by,
     models.ChannelAccess.user_id,
     models.Transmission.speaker_id,
+    models.LatestFix.user_id,
+    models.TrailFix.user_id,
 )
 # Credentials, which must not end up in a file that gets shared.
 SECRET_COLUMNS = {"invites.code"}

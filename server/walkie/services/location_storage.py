@@ -35,7 +35,7 @@ class Upload:
     sharing_stopped_at: datetime | None
 
 
-def get_fix_values(fix: Fix | LatestFix | TrailFix) -> dict[str, Any]:
+def get_fix_values(fix: Fix | LatestFix) -> dict[str, Any]:
     return {name: getattr(fix, name) for name in FIX_FIELD_NAMES}
 
 

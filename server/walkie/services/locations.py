@@ -19,11 +19,12 @@ from walkie.services.location_storage import (
     build_latest_fix_response,
     get_fix_values,
     is_low_accuracy,
+    lock_active_members,
     queue_location_events,
 )
 
 
-def build_fix_response(fix: Fix | TrailFix, *, org_id: str, user_id: str) -> LocationFixResponse:
+def build_fix_response(fix: Fix, *, org_id: str, user_id: str) -> LocationFixResponse:
     return LocationFixResponse(
         org_id=org_id, user_id=user_id, is_low_accuracy=is_low_accuracy(fix.accuracy_m), **get_fix_values(fix)
     )
@@ -64,14 +65,6 @@ async def get_trail(
     return await asyncio.to_thread(build_trail, result.all(), org_id=membership.org_id, user_id=user_id)
 
 
-async def list_user_fixes(session: AsyncSession, *, user_id: str) -> list[LocationFixResponse]:
-    """Return every stored fix of a user, for their data export."""
-    rows = await session.scalars(
-        select(TrailFix).where(TrailFix.user_id == user_id).order_by(TrailFix.recorded_at)
-    )
-    return [build_fix_response(row, org_id=row.org_id, user_id=user_id) for row in rows]
-
-
 async def mark_sharing_stopped(session: AsyncSession, *, user_id: str, now: datetime) -> None:
     """Label the user's markers "Sharing off". A device that still shares clears that with its next fix."""
     rows = await session.scalars(
@@ -84,9 +77,9 @@ async def mark_sharing_stopped(session: AsyncSession, *, user_id: str, now: date
 
 
 async def erase_member_fixes(session: AsyncSession, *, org_id: str, user_id: str) -> None:
-    """Erase the fixes of a membership that this transaction has ended."""
-    # The membership's row lock must come first: it waits for a write in progress and excludes later ones.
-    await session.flush()
+    """Erase the fixes of a membership that this transaction ends."""
+    # The lock waits for a write in progress, and holds later ones until the membership has ended.
+    await lock_active_members(session, {(org_id, user_id)})
     for model in (LatestFix, TrailFix):
         await session.execute(delete(model).where(model.org_id == org_id, model.user_id == user_id))
     queue_resource_change(session, "locations", org_id=org_id)

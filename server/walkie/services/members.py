@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from walkie.errors import OwnershipTransferRequiredError
 from walkie.models import Channel, ChannelAccess, Membership, MembershipStatus, Role
 from walkie.schemas.members import MemberResponse
-from walkie.services import memberships, permissions
+from walkie.services import locations, memberships, permissions
 from walkie.services.presence import PresenceReader
 
 
@@ -83,4 +83,5 @@ async def end_membership(session: AsyncSession, *, membership: Membership) -> No
             ChannelAccess.channel_id.in_(select(Channel.id).where(Channel.org_id == membership.org_id)),
         )
     )
+    await locations.erase_member_fixes(session, org_id=membership.org_id, user_id=membership.user_id)
     memberships.queue_membership_change(session, org_id=membership.org_id, user_id=membership.user_id)
