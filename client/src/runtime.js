@@ -3,6 +3,7 @@ import { createQueryCache } from '~/api/query-cache';
 import { pruneSelection } from '~/api/prune-selection';
 import { startDevice } from '~/device';
 import { createI18n } from '~/lang/i18n';
+import { startLocationSharing } from '~/location/location-sharing';
 import { startRadio } from '~/realtime/start-radio';
 import { sessionEnded } from '~/redux/actions';
 import { getServerUrl as getServerUrlSetting } from '~/redux/settings-slice';
@@ -39,5 +40,6 @@ export function createRuntime(adapters) {
   pruneSelection(runtime);
   runtime.radio = startRadio(runtime);
   runtime.device = startDevice(runtime);
+  runtime.locationSharing = startLocationSharing(runtime);
   return runtime;
 }

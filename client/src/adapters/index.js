@@ -11,6 +11,8 @@ import { createHaptics } from './haptics';
 import { createHardwareKeys } from './hardware-keys';
 import { createKeepAwake } from './keep-awake';
 import { createLocale } from './locale';
+import { createLocation } from './location';
+import { createMap } from './map';
 import { createMicrophone } from './microphone';
 import { createNetwork } from './network';
 import { createNotifications } from './notifications';
@@ -36,6 +38,8 @@ export function createAdapters() {
     http: axios.getAdapter('xhr'),
     keepAwake: createKeepAwake(),
     locale: createLocale(),
+    location: createLocation(),
+    map: createMap(),
     microphone: createMicrophone(),
     network: createNetwork(),
     notifications: createNotifications(),

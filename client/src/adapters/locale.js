@@ -1,6 +1,9 @@
 import { getLocales } from 'expo-localization';
 
-/** Reports the device's languages, most preferred first. */
+/** Reports the device's languages, most preferred first, and its region and units. */
 export function createLocale() {
-  return { getLanguageCodes: () => getLocales().map((locale) => locale.languageCode) };
+  return {
+    getLanguageCodes: () => getLocales().map((locale) => locale.languageCode),
+    getRegion: () => getLocales()[0],
+  };
 }

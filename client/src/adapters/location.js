@@ -15,7 +15,8 @@ async function getAccess() {
   if (!(await Location.hasServicesEnabledAsync())) return 'servicesOff';
   const foreground = await Location.getForegroundPermissionsAsync();
   if (!foreground.granted) return foreground.status;
-  if (foreground.ios?.accuracy === 'reduced' || foreground.android?.accuracy === 'coarse') return 'approximate';
+  if (foreground.ios?.accuracy === 'reduced' || foreground.android?.accuracy === 'coarse')
+    return 'approximate';
   return (await Location.getBackgroundPermissionsAsync()).granted ? 'granted' : 'whileInUse';
 }
 

@@ -16,7 +16,9 @@ export function createLocation() {
   let promptResult = null;
 
   const getCurrentLocation = () =>
-    new Promise((resolve, reject) => navigator.geolocation.getCurrentPosition(resolve, reject, POSITION_OPTIONS));
+    new Promise((resolve, reject) =>
+      navigator.geolocation.getCurrentPosition(resolve, reject, POSITION_OPTIONS),
+    );
 
   async function stopUpdates() {
     if (watchId !== null) navigator.geolocation.clearWatch(watchId);

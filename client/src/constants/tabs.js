@@ -7,6 +7,7 @@ import { isSupervisor } from '~/utils/permissions';
  */
 export const TABS = [
   { name: 'index', href: '/', icon: 'radio', getLabel: (t) => t('navigation.channels'), hasTalkPane: true },
+  { name: 'map', href: '/map', icon: 'map', getLabel: (t) => t('map.title'), isFullBleed: true },
   {
     name: 'admin',
     href: '/admin',

@@ -29,14 +29,18 @@ export function useMemberLocations(orgId) {
     if (!isFocused) return undefined;
     const subscriptions = [
       radio.watchTopic('loc'),
-      radio.onEvent('loc', (event) => applyLocationEvent(queryClient, { orgId, event, nowMs: adapters.clock.now() })),
+      radio.onEvent('loc', (event) =>
+        applyLocationEvent(queryClient, { orgId, event, nowMs: adapters.clock.now() }),
+      ),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [isFocused, radio, queryClient, orgId, adapters]);
 
   const entries = useMemo(() => {
     const fixesByUserId = new Map(fixes?.map((fix) => [fix.userId, fix]));
-    return (members ?? []).map((member) => createMemberEntry(member, fixesByUserId.get(member.userId), nowMs));
+    return (members ?? []).map((member) =>
+      createMemberEntry(member, fixesByUserId.get(member.userId), nowMs),
+    );
   }, [members, fixes, nowMs]);
 
   return { entries, query: members ? fixesQuery : membersQuery };

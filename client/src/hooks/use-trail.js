@@ -27,7 +27,10 @@ export function useTrail(entry) {
 
   useEffect(() => {
     if (!fix) return;
-    queryClient.setQueryData(getTrailKey(organisation.id, userId), (trail) => trail && extendTrail(trail, fix));
+    queryClient.setQueryData(
+      getTrailKey(organisation.id, userId),
+      (trail) => trail && extendTrail(trail, fix),
+    );
   }, [queryClient, organisation.id, userId, fix]);
 
   return { access, positions: isEnabled ? data : undefined, isError: isError || isPaused, refetch };

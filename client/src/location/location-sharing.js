@@ -39,7 +39,10 @@ export function startLocationSharing({ adapters, api, i18n, radio, ready, sessio
     clock,
     reportError,
     onChange: updateSnapshot,
-    getNotification: () => ({ title: i18n.t('map.notification.title'), body: i18n.t('map.notification.body') }),
+    getNotification: () => ({
+      title: i18n.t('map.notification.title'),
+      body: i18n.t('map.notification.body'),
+    }),
     onStall: () =>
       notifications.show({
         id: STALL_NOTIFICATION_ID,

@@ -11,7 +11,15 @@ export const isAccessUsable = (access) => USABLE_ACCESS.has(access);
  * Keeps the platform's location updates in step with `setIntervalMs`, the permission and the watchdog.
  * `onChange` receives changes of `{access, isStalled}`; `onStall` is called once per stall.
  */
-export function createTracker({ location, appState, clock, getNotification, onChange, onStall, reportError }) {
+export function createTracker({
+  location,
+  appState,
+  clock,
+  getNotification,
+  onChange,
+  onStall,
+  reportError,
+}) {
   let intervalMs = null;
   // Undefined until the first reconciliation: the OS may have restored the task of an earlier launch.
   let appliedConfiguration;

@@ -18,10 +18,14 @@ export function simplifyTrail(fixes) {
 
 /** Returns `positions` with `fix` added, or `positions` itself when the member has not moved. */
 export function extendTrail(positions, fix) {
-  return isSignificantStep(positions.at(-1), fix) ? [...positions, { lat: fix.lat, lng: fix.lng }] : positions;
+  return isSignificantStep(positions.at(-1), fix)
+    ? [...positions, { lat: fix.lat, lng: fix.lng }]
+    : positions;
 }
 
 /** Returns the length of the line through `positions`, in metres. */
 export function getTrailLengthM(positions) {
-  return positions.slice(1).reduce((total, position, index) => total + getDistanceM(positions[index], position), 0);
+  return positions
+    .slice(1)
+    .reduce((total, position, index) => total + getDistanceM(positions[index], position), 0);
 }

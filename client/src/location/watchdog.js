@@ -19,5 +19,8 @@ export function createWatchdog({ clock, onTimeout }) {
     }, timeoutMs);
   }
 
-  return { stop: timeout.cancel, reset: (intervalMs) => scheduleTimeout(getWatchdogTimeoutMs(intervalMs), 1) };
+  return {
+    stop: timeout.cancel,
+    reset: (intervalMs) => scheduleTimeout(getWatchdogTimeoutMs(intervalMs), 1),
+  };
 }

@@ -9,7 +9,9 @@ const toRadians = (degrees) => (degrees * Math.PI) / 180;
 export function getDistanceM(from, to) {
   const haversine =
     Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
-    Math.cos(toRadians(from.lat)) * Math.cos(toRadians(to.lat)) * Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
@@ -19,7 +21,8 @@ export function getBearingDeg(from, to) {
   const toLat = toRadians(to.lat);
   const lngDelta = toRadians(to.lng - from.lng);
   const east = Math.sin(lngDelta) * Math.cos(toLat);
-  const north = Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(lngDelta);
+  const north =
+    Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(lngDelta);
   return ((Math.atan2(east, north) * 180) / Math.PI + 360) % 360;
 }
 

@@ -8,6 +8,8 @@ import { createFakeHaptics } from './haptics';
 import { createFakeHardwareKeys } from './hardware-keys';
 import { createFakeHttp } from './http';
 import { createFakeKeepAwake } from './keep-awake';
+import { createFakeLocation } from './location';
+import { createFakeMap } from './map';
 import { createFakeMicrophone } from './microphone';
 import { createFakeNetwork } from './network';
 import { createFakeNotifications } from './notifications';
@@ -32,7 +34,12 @@ export function createFakeAdapters() {
     hardwareKeys: createFakeHardwareKeys(),
     http: createFakeHttp(),
     keepAwake: createFakeKeepAwake(),
-    locale: { getLanguageCodes: () => ['en'] },
+    locale: {
+      getLanguageCodes: () => ['en'],
+      getRegion: () => ({ regionCode: 'DE', measurementSystem: 'metric' }),
+    },
+    location: createFakeLocation(),
+    map: createFakeMap(),
     microphone: createFakeMicrophone(),
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),

@@ -27,5 +27,8 @@ export function createFakeLocation({ access = 'granted', accessAfterRequest = 'g
 
 /** Returns an expo-location `LocationObject`. */
 export function buildLocation(timestamp, coords) {
-  return { timestamp, coords: { latitude: 45.27, longitude: 13.71, accuracy: 6, speed: 10, heading: 45, ...coords } };
+  return {
+    timestamp,
+    coords: { latitude: 45.27, longitude: 13.71, accuracy: 6, speed: 10, heading: 45, ...coords },
+  };
 }

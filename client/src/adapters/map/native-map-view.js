@@ -34,7 +34,8 @@ export function NativeMapView({
   const inset = isReady ? bottomInset : 0;
 
   useImperativeHandle(ref, () => ({
-    moveCamera: (camera) => mapRef.current.animateCamera(toNativeCamera(camera), { duration: CAMERA_ANIMATION_MS }),
+    moveCamera: (camera) =>
+      mapRef.current.animateCamera(toNativeCamera(camera), { duration: CAMERA_ANIMATION_MS }),
   }));
 
   async function reportCamera() {

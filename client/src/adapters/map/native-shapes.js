@@ -7,7 +7,10 @@ const FILL_ALPHA_HEX = Math.round(CIRCLE_FILL_OPACITY * 255).toString(16);
 
 /** A line on the phone's Google map. */
 export function NativePolyline({ positions, color, width }) {
-  const coordinates = useMemo(() => positions.map(({ lat, lng }) => ({ latitude: lat, longitude: lng })), [positions]);
+  const coordinates = useMemo(
+    () => positions.map(({ lat, lng }) => ({ latitude: lat, longitude: lng })),
+    [positions],
+  );
   return <Polyline coordinates={coordinates} strokeColor={color} strokeWidth={width} />;
 }
 

@@ -22,7 +22,10 @@ export function MapCanvas({
 }) {
   const { isConfigured } = useRuntime().adapters.map;
   const [size, setSize] = useState(null);
-  const locatedEntries = useMemo(() => (isCovered ? [] : entries.filter(({ fix }) => fix)), [entries, isCovered]);
+  const locatedEntries = useMemo(
+    () => (isCovered ? [] : entries.filter(({ fix }) => fix)),
+    [entries, isCovered],
+  );
 
   return (
     <View

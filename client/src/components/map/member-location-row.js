@@ -27,7 +27,12 @@ export const MemberLocationRow = memo(function MemberLocationRow({ entry, origin
       subtitle={<MemberStatusText entry={entry} />}
       badge={isOwn ? <Badge label={t('map.you')} /> : null}
       leading={
-        <Avatar userId={userId} name={member.displayName} photoUrl={member.photoUrl} isOnline={member.isOnline} />
+        <Avatar
+          userId={userId}
+          name={member.displayName}
+          photoUrl={member.photoUrl}
+          isOnline={member.isOnline}
+        />
       }
       trailing={
         bearingDeg === null ? null : (

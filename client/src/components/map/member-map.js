@@ -19,7 +19,17 @@ const TRAIL_WIDTH = 4;
 const getPositions = (entries) => entries.map((entry) => entry.fix);
 
 /** The map of `MapCanvas`, once its `size` is known. */
-export function MemberMap({ ref, size, entries, selectedUserId, trail, insets, tiles, isInteractive, onSelect }) {
+export function MemberMap({
+  ref,
+  size,
+  entries,
+  selectedUserId,
+  trail,
+  insets,
+  tiles,
+  isInteractive,
+  onSelect,
+}) {
   const { MapView, Polyline } = useRuntime().adapters.map;
   const { colors, scheme } = useTheme();
   const ownUserId = useSession().userId;
@@ -88,7 +98,14 @@ export function MemberMap({ ref, size, entries, selectedUserId, trail, insets, t
       >
         {trail?.length > 1 ? <Polyline positions={trail} color={colors.trail} width={TRAIL_WIDTH} /> : null}
         {clusters.map(({ id, lat, lng, entries: members }) => (
-          <ClusterMarker key={id} id={id} lat={lat} lng={lng} count={members.length} onPress={handleClusterPress} />
+          <ClusterMarker
+            key={id}
+            id={id}
+            lat={lat}
+            lng={lng}
+            count={members.length}
+            onPress={handleClusterPress}
+          />
         ))}
         {singles.map((entry) => (
           <MemberMarker

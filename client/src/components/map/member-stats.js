@@ -12,7 +12,11 @@ export function MemberStats({ entry, origin }) {
   const { fix, isStale, isSharingOff, isStopped, isLowAccuracy, isLowBattery } = entry;
   const hasHeading = !isStopped && fix.headingDeg !== null;
   const stats = [
-    { key: 'distance', value: origin && format.formatDistance(getDistanceM(origin, fix)), label: t('map.sheet.away') },
+    {
+      key: 'distance',
+      value: origin && format.formatDistance(getDistanceM(origin, fix)),
+      label: t('map.sheet.away'),
+    },
     {
       key: 'speed',
       value: !isStale && !isSharingOff && format.formatMotion(entry),

@@ -23,7 +23,11 @@ export function SharingBanner() {
     if (access === 'denied') {
       return openSettings
         ? createSettingsProps(t('map.access.denied'))
-        : { message: t('map.access.deniedWeb'), actionLabel: t('ui.retry'), onAction: locationSharing.restart };
+        : {
+            message: t('map.access.deniedWeb'),
+            actionLabel: t('ui.retry'),
+            onAction: locationSharing.restart,
+          };
     }
     if (!sharingOn || !onDuty) return null;
     if (access === 'servicesOff') return createSettingsProps(t('map.access.servicesOff'));
@@ -33,7 +37,11 @@ export function SharingBanner() {
     }
     if (access === 'approximate') return createSettingsProps(t('map.access.approximate'));
     if (isStalled) {
-      return { message: t('map.stalled.banner'), actionLabel: t('ui.retry'), onAction: locationSharing.restart };
+      return {
+        message: t('map.stalled.banner'),
+        actionLabel: t('ui.retry'),
+        onAction: locationSharing.restart,
+      };
     }
     return access === 'whileInUse' ? createSettingsProps(t('map.access.whileInUse')) : null;
   }

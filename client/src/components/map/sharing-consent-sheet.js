@@ -18,7 +18,10 @@ export function SharingConsentSheet({ isOpen, onClose }) {
   const showErrorToast = useErrorToast();
   const points = [
     { icon: 'users', text: t('map.consent.audience', { organisation: organisation.name }) },
-    { icon: 'activity', text: isPremium(organisation) ? t('map.consent.trailPremium') : t('map.consent.trailFree') },
+    {
+      icon: 'activity',
+      text: isPremium(organisation) ? t('map.consent.trailPremium') : t('map.consent.trailFree'),
+    },
     {
       icon: 'smartphone',
       text: Platform.OS === 'web' ? t('map.consent.backgroundWeb') : t('map.consent.background'),

@@ -6,10 +6,13 @@ import { Banner } from '~/components/banner';
 export function TeamStatusBanner({ query, isEmpty }) {
   const { t } = useTranslation();
 
-  if (query.data) return isEmpty ? <Banner tone="accent" icon="map-pin" message={t('map.empty.banner')} /> : null;
+  if (query.data)
+    return isEmpty ? <Banner tone="accent" icon="map-pin" message={t('map.empty.banner')} /> : null;
   if (query.isPaused) return <Banner icon="wifi-off" message={t('map.offline')} />;
   if (query.isError) {
-    return <Banner message={t('map.loadFailed')} actionLabel={t('ui.retry')} onAction={() => query.refetch()} />;
+    return (
+      <Banner message={t('map.loadFailed')} actionLabel={t('ui.retry')} onAction={() => query.refetch()} />
+    );
   }
   return <Banner tone="accent" icon="loader" message={t('map.loading')} />;
 }

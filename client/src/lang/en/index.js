@@ -3,6 +3,7 @@ export { default as admin } from './admin.json';
 export { default as channels } from './channels.json';
 export { default as device } from './device.json';
 export { default as errors } from './errors.json';
+export { default as map } from './map.json';
 export { default as navigation } from './navigation.json';
 export { default as organisations } from './organisations.json';
 export { default as privacy } from './privacy.json';

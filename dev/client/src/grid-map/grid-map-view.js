@@ -42,7 +42,9 @@ export function GridMapView({
     Gesture.Pan()
       .runOnJS(true)
       .enabled(isInteractive)
-      .onChange(({ changeX, changeY }) => setCamera((current) => panCamera(current, { x: -changeX, y: -changeY }))),
+      .onChange(({ changeX, changeY }) =>
+        setCamera((current) => panCamera(current, { x: -changeX, y: -changeY })),
+      ),
     Gesture.Pinch()
       .runOnJS(true)
       .onChange(({ scaleChange }) => changeZoom(Math.log2(scaleChange))),
