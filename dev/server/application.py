@@ -2,7 +2,6 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import replace
 
-import uvicorn
 from fastapi import APIRouter, FastAPI
 
 from dev.server import logins
@@ -13,7 +12,7 @@ from walkie.adapters import create_adapters
 from walkie.adapters.clock import Clock
 from walkie.application import create_app
 from walkie.logging_config import configure_logging
-from walkie.server import create_server_config
+from walkie.server import run_server
 from walkie.startup import prepare_database
 
 
@@ -41,4 +40,4 @@ def create_dev_app(settings: DevSettings, clock: Clock) -> FastAPI:
 def run_dev_server(app: FastAPI, settings: DevSettings) -> None:
     configure_logging(settings.log_level, is_json=False)
     prepare_database(settings)
-    uvicorn.Server(create_server_config(app, settings)).run()
+    run_server(app, settings)

@@ -2,12 +2,10 @@
 
 import sys
 
-import uvicorn
-
 from walkie.adapters import create_adapters
 from walkie.application import create_app
 from walkie.logging_config import configure_logging
-from walkie.server import create_server_config
+from walkie.server import run_server
 from walkie.settings import Settings
 from walkie.startup import load_settings, prepare_database
 
@@ -19,7 +17,7 @@ def main() -> None:
     if adapters.mail_sender is None and not adapters.oidc_clients:
         print("Nobody can sign in until SMTP_HOST or an OpenID Connect provider is set.", file=sys.stderr)
     prepare_database(settings)
-    uvicorn.Server(create_server_config(create_app(settings, adapters), settings)).run()
+    run_server(create_app(settings, adapters), settings)
 
 
 if __name__ == "__main__":

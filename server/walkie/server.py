@@ -1,3 +1,6 @@
+import signal
+from types import FrameType
+
 import uvicorn
 from fastapi import FastAPI
 
@@ -31,3 +34,18 @@ def create_server_config(app: FastAPI, settings: Settings) -> uvicorn.Config:
         server_header=False,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_S,
     )
+
+
+class GracefulServer(uvicorn.Server):
+    """Treats SIGINT as SIGTERM.
+
+    npm forwards Ctrl+C to a process that the terminal has signalled too, and Uvicorn skips the
+    application's shutdown on a second SIGINT.
+    """
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        super().handle_exit(signal.SIGTERM if sig == signal.SIGINT else sig, frame)
+
+
+def run_server(app: FastAPI, settings: Settings) -> None:
+    GracefulServer(create_server_config(app, settings)).run()
