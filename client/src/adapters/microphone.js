@@ -5,7 +5,7 @@ import { createClock } from './clock';
 import { holdRecorder, releaseRecorder } from './phone-audio/recorder';
 
 /** Covers the input latency and one partly filled buffer, so that the last word is delivered. */
-export const CAPTURE_TAIL_MS = 80;
+const CAPTURE_TAIL_MS = 80;
 
 /** Returns the phone's microphone. */
 export function createMicrophone() {

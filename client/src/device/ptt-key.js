@@ -12,7 +12,7 @@ import {
 } from './key-mapping';
 
 /** A rugged phone's key sends a key code and a broadcast. Only the broadcast arrives with the screen off. */
-export const BROADCAST_WAIT_MS = 200;
+const BROADCAST_WAIT_MS = 200;
 
 /** Feeds the mapped hardware key to the radio, and captures a new mapping. */
 export function startPttKey({ adapters, store, radio }) {

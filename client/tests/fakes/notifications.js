@@ -16,7 +16,6 @@ export function createFakeNotifications() {
     cancel: async (id) => void shown.delete(id),
     onPress,
     shown,
-    dispatchPress,
     setPermission(value) {
       permission = value;
     },

@@ -9,7 +9,7 @@ import { createClock } from '../clock';
 import { acquireAudioDevice, releaseAudioDevice } from './device';
 
 /** Long enough for a reply to find the Bluetooth link still open. */
-export const ENGINE_IDLE_TIMEOUT_MS = 3000;
+const ENGINE_IDLE_TIMEOUT_MS = 3000;
 
 const idleTimeout = createTimeout(createClock());
 const enqueueTask = createSerialQueue();
@@ -57,10 +57,15 @@ function ensureStarted() {
   return startResult;
 }
 
-/** Stops the engine and keeps its holders, for `resumeAudioEngine`. */
+/** Pauses the engine after the system took the device. `resumeAudioEngine` serves its holders again. */
 export function suspendAudioEngine() {
   startResult = null;
   enqueueTask(() => graph?.context.suspend()).catch(warnOfFailure);
+}
+
+// On iOS this also ends a recording, so it is only for an engine without holders.
+function stopEngine() {
+  suspendAudioEngine();
   enqueueTask(releaseAudioDevice).catch(warnOfFailure);
 }
 
@@ -79,6 +84,6 @@ export function holdAudioEngine(holder) {
 /** Ends the hold of `holder`. The engine stops after `ENGINE_IDLE_TIMEOUT_MS` without any holder. */
 export function releaseAudioEngine(holder) {
   if (holders.delete(holder) && holders.size === 0) {
-    idleTimeout.start(suspendAudioEngine, ENGINE_IDLE_TIMEOUT_MS);
+    idleTimeout.start(stopEngine, ENGINE_IDLE_TIMEOUT_MS);
   }
 }

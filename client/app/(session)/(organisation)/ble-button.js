@@ -1,0 +1,1 @@
+export { BlePairingScreen as default } from '~/components/device/ble-pairing-screen';

@@ -1,0 +1,1 @@
+export { HardwareKeyScreen as default } from '~/components/device/hardware-key-screen';

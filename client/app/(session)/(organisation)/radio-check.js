@@ -1,0 +1,1 @@
+export { RadioCheckScreen as default } from '~/components/device/radio-check-screen';

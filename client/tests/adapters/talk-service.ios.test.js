@@ -1,0 +1,101 @@
+import { installPhone, startPhone } from '../helpers/start-phone';
+
+const isInterrupted = (phone) => phone.runtime.radio.getSnapshot().isInterrupted;
+
+test('keeps the audio engine running on duty, with the microphone closed', async () => {
+  const phone = await startPhone();
+
+  await phone.advance(10_000);
+
+  expect(phone.audio.state).toMatchObject({ isSessionActive: true, isRunning: true, isRecording: false });
+});
+
+describe('talk while locked', () => {
+  const settings = { lockedScreenTalk: true, pttKeyCode: 85 };
+
+  test('keeps the recorder open and sends nothing', async () => {
+    const phone = await startPhone({ settings });
+
+    await phone.advance(1000);
+
+    expect([phone.audio.state.isRecording, phone.getSentPackets()]).toEqual([true, []]);
+  });
+
+  test('transmits only what follows the click, and leaves the recorder open', async () => {
+    const phone = await startPhone({ settings });
+    phone.appState.setActive(false);
+    await phone.advance(1000);
+
+    phone.device.clickMediaKey(85);
+    await phone.advance(200);
+    expect(phone.getSentPackets()).toHaveLength(10);
+
+    phone.device.clickMediaKey(85);
+    await phone.advance(200);
+    expect([phone.getTransmitPhase(), phone.audio.state.isRecording]).toEqual(['idle', true]);
+  });
+
+  test('still transmits after a phone call', async () => {
+    const phone = await startPhone({ settings });
+    phone.appState.setActive(false);
+    phone.setPhoneCall(true);
+    await phone.advance(5000);
+    phone.setPhoneCall(false);
+    await phone.advance(0);
+
+    phone.device.clickMediaKey(85);
+    await phone.advance(200);
+
+    expect(phone.getSentPackets()).toHaveLength(10);
+  });
+
+  test.each([[{ onDuty: false }], [{ lockedScreenTalk: false }]])('%j closes the recorder', async (patch) => {
+    const phone = await startPhone({ settings });
+
+    await phone.updateSettings(patch);
+
+    expect(phone.audio.state.isRecording).toBe(false);
+  });
+});
+
+test('mixes with other audio unless a headset button is mapped', async () => {
+  const phone = await startPhone();
+  expect(phone.audio.state.sessionOptions).toContain('mixWithOthers');
+
+  await phone.updateSettings({ pttKeyCode: 85 });
+
+  expect(phone.audio.state.sessionOptions).not.toContain('mixWithOthers');
+});
+
+test('the earpiece route turns the speaker off', async () => {
+  const phone = await startPhone();
+  expect(phone.audio.state.sessionOptions).toContain('defaultToSpeaker');
+
+  await phone.updateSettings({ audioRoute: 'earpiece' });
+
+  expect(phone.audio.state.sessionOptions).not.toContain('defaultToSpeaker');
+});
+
+test('an interruption that never ends is cleared by the return to the foreground', async () => {
+  const phone = await startPhone();
+  phone.audio.emit('interruption', { type: 'began', shouldResume: false });
+
+  phone.appState.setActive(true);
+  await phone.advance(0);
+
+  expect([isInterrupted(phone), phone.audio.state.isRunning]).toEqual([false, true]);
+});
+
+test('going on duty during a call starts listening when the call ends', async () => {
+  // The adapter and the library both log the refused activation.
+  for (const method of ['warn', 'log']) jest.spyOn(console, method).mockImplementation(() => {});
+  const installedPhone = installPhone();
+  installedPhone.audio.state.hasCallPriority = true;
+  const phone = await startPhone({ phone: installedPhone });
+  expect(isInterrupted(phone)).toBe(true);
+
+  phone.audio.state.hasCallPriority = false;
+  await phone.advance(1000);
+
+  expect([isInterrupted(phone), phone.audio.state.isRunning]).toEqual([false, true]);
+});
