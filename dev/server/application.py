@@ -6,6 +6,7 @@ from fastapi import APIRouter, FastAPI
 
 from dev.server import logins
 from dev.server.demo_drivers import run_demo_drivers
+from dev.server.scripted_member.lifespan import run_scripted_members
 from dev.server.seed import seed_demo_data
 from dev.server.settings import DevSettings
 from walkie.adapters import create_adapters
@@ -20,6 +21,7 @@ from walkie.startup import prepare_database
 async def run_demo(app: FastAPI) -> AsyncIterator[None]:
     await seed_demo_data(app.state.context)
     async with run_demo_drivers(app.state.context):
+        async with run_scripted_members(app.state.context):
         yield
 
 

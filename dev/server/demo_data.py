@@ -30,6 +30,9 @@ class DemoOrganisation:
     channels: tuple[DemoChannel, ...]
 
 
+SCRIPTED_MEMBER = DemoPerson("robin@example.com", "Robin (demo voice)", "DEMO")
+SCRIPTED_CHANNEL = DemoChannel("Say hello")
+
 COURIERS = DemoOrganisation(
     id="org_demo_couriers",
     name="Harbour Couriers",
@@ -41,8 +44,10 @@ COURIERS = DemoOrganisation(
         DemoPerson("amir@example.com", "Amir Khan", "VAN3"),
         DemoPerson("jo@example.com", "Jo Novak", "BIKE5"),
         DemoPerson("sam@example.com", "Sam Reyes", "BIKE2"),
+        SCRIPTED_MEMBER,
     ),
     channels=(
+        SCRIPTED_CHANNEL,
         DemoChannel("Yard"),
         DemoChannel("North route", is_dispatch=True),
         DemoChannel("South route", is_dispatch=True),
@@ -59,8 +64,9 @@ RIDERS = DemoOrganisation(
         DemoPerson("nina@example.com", "Nina Berg", "LEAD", Role.OWNER, has_login=True),
         DemoPerson("omar@example.com", "Omar Haddad", "SWEEP", has_login=True),
         DemoPerson("kit@example.com", "Kit Larsen"),
+        SCRIPTED_MEMBER,
     ),
-    channels=(DemoChannel("Ride"), DemoChannel("Coffee stop")),
+    channels=(SCRIPTED_CHANNEL, DemoChannel("Ride"), DemoChannel("Coffee stop")),
 )
 
 DEMO_ORGANISATIONS = (COURIERS, RIDERS)

@@ -13,6 +13,7 @@ from contextlib import suppress
 
 from websockets.asyncio.server import Server, ServerConnection, serve
 from websockets.exceptions import ConnectionClosed
+from websockets.protocol import State
 from websockets.typing import Subprotocol
 
 from walkie import limits
@@ -97,7 +98,7 @@ class StandInServer:
             user_id=user_id,
             session_id=user_id,
             is_binary=websocket.subprotocol == BINARY_SUBPROTOCOL,
-            writer=FrameWriter(websocket.transport),
+            writer=FrameWriter(websocket.transport, is_closing=lambda: websocket.state is not State.OPEN),
             close_socket=lambda error: self._tasks.start_task(_close_socket(websocket, error)),
         )
 

@@ -20,10 +20,9 @@ RESPONSE_DELAY_S = 1.0
 
 
 class ScriptedMember:
-    def __init__(self, websocket: ClientConnection, *, channel_id: str, response_delay_s: float) -> None:
+    def __init__(self, websocket: ClientConnection, *, channel_id: str) -> None:
         self._websocket = websocket
         self._channel_id = channel_id
-        self._response_delay_s = response_delay_s
         self._replies = itertools.cycle(phrases.REPLIES)
         self._user_id = ""
         # Reloading the page rejoins the channel, and should not repeat the greeting.
@@ -77,7 +76,7 @@ class ScriptedMember:
         self._task = task
 
     async def _request_floor(self) -> None:
-        await asyncio.sleep(self._response_delay_s)
+        await asyncio.sleep(RESPONSE_DELAY_S)
         await self._websocket.send(events.FloorRequest(channel_key=self._channel_id).model_dump_json())
 
     async def _transmit_phrase(self, stream_id: int) -> None:
@@ -95,7 +94,6 @@ async def run_scripted_member(
     token: str,
     channel_id: str,
     ssl_context: ssl.SSLContext | None = None,
-    response_delay_s: float = RESPONSE_DELAY_S,
 ) -> None:
     """Connect to `url`, which includes `orgId`, and stay on the channel until the socket closes."""
     async with connect(
@@ -107,5 +105,5 @@ async def run_scripted_member(
     ) as websocket:
         with suppress(ConnectionClosed):
             await ScriptedMember(
-                websocket, channel_id=channel_id, response_delay_s=response_delay_s
+                websocket, channel_id=channel_id
             ).handle_messages()

@@ -31,7 +31,7 @@ async def serve_socket(websocket: WebSocket) -> None:
     await websocket.accept(handshake.select_subprotocol(websocket.scope["subprotocols"]))
     if protocol.transport.is_closing():
         return
-    writer = FrameWriter(protocol.transport)
+    writer = FrameWriter(protocol.transport, is_closing=protocol.transport.is_closing)
     try:
         connection = await _authenticate_socket(websocket, writer, context=context, realtime=realtime)
         async with realtime.hub.admit_connection(connection) as entry:

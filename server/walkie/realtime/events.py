@@ -1,16 +1,15 @@
 """The JSON events of the socket. docs/realtime-protocol.md describes their sequence."""
 
-from datetime import datetime
 from enum import IntEnum, StrEnum
 from typing import Annotated, Any, Literal
 
 from pydantic import Field, TypeAdapter
 
-from walkie.models import TransmissionKind
 from walkie.schemas.base import Identifier, Schema
 from walkie.schemas.broadcasts import BroadcastReportEvent, MissedBroadcastsEvent
 from walkie.schemas.channel_moves import ChannelMovedEvent
 from walkie.schemas.direct_sessions import DirectStateEvent
+from walkie.schemas.transmissions import TransmissionResponse
 from walkie.schemas.location import LocationAcknowledgement, LocationEvent, LocationRequest
 
 BROADCAST_KEY = "broadcast"
@@ -155,20 +154,10 @@ class FloorReleasedEvent(Schema):
     preempted_by_kind: FloorKind | None = None
 
 
-class LoggedTransmission(Schema):
-    id: str
-    channel_id: str | None
-    direct_id: str | None
-    speaker_id: str | None
-    started_at: datetime
-    duration_ms: int
-    kind: TransmissionKind
-
-
 class TransmissionLoggedEvent(Schema):
     type: Literal["transmission.logged"] = "transmission.logged"
     channel_key: str
-    transmission: LoggedTransmission
+    transmission: TransmissionResponse
 
 
 class ChannelOverview(Schema):

@@ -9,10 +9,11 @@ from walkie import limits
 from walkie.adapters.clock import Clock
 from walkie.database import Database
 from walkie.models import TransmissionKind
-from walkie.realtime.events import FloorKind, LoggedTransmission, TransmissionLoggedEvent
+from walkie.realtime.events import FloorKind, TransmissionLoggedEvent
 from walkie.realtime.floor import Floor, get_duration_ms
 from walkie.realtime.stream import Stream
 from walkie.realtime.tasks import BackgroundTasks
+from walkie.schemas.transmissions import TransmissionResponse
 from walkie.services import broadcasts, transmissions
 from walkie.services.events import ClientEvent, queue_event
 
@@ -60,7 +61,7 @@ class TransmissionLog:
                 )
                 event = TransmissionLoggedEvent(
                     channel_key=floor.channel_key,
-                    transmission=LoggedTransmission.model_validate(transmission),
+                    transmission=TransmissionResponse.model_validate(transmission),
                 )
                 queue_event(
                     session, ClientEvent(event.model_dump(mode="json"), org_id, channel_key=floor.channel_key)

@@ -73,5 +73,5 @@ async def revoke_channel_access(user_id: PathId, access: LockedChannel, session:
 async def list_transmissions(
     access: AccessibleChannel, session: DatabaseSession
 ) -> ItemList[TransmissionResponse]:
-    rows = await transmissions.list_channel_transmissions(session, channel_id=access.channel.id)
+    rows = await transmissions.list_channel_transmissions(session, channel=access.channel)
     return ItemList(items=[TransmissionResponse.model_validate(row) for row in rows])

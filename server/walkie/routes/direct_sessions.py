@@ -2,7 +2,9 @@ from fastapi import APIRouter
 
 from walkie.routes.dependencies import ActiveMembership, CurrentUser, DatabaseSession, Now, PathId
 from walkie.schemas.direct_sessions import DirectSessionCreate, DirectSessionList, DirectSessionResponse
-from walkie.services import direct_sessions
+from walkie.schemas.base import ItemList
+from walkie.schemas.transmissions import TransmissionResponse
+from walkie.services import direct_sessions, transmissions
 
 router = APIRouter(tags=["direct sessions"])
 
@@ -62,3 +64,12 @@ async def end_direct_session(
     return DirectSessionResponse.model_validate(
         await direct_sessions.end_session(session, direct_id=direct_id, user_id=user.id, now=now)
     )
+
+
+@router.get("/direct-sessions/{direct_id}/transmissions")
+async def list_direct_transmissions(
+    direct_id: PathId, user: CurrentUser, session: DatabaseSession
+) -> ItemList[TransmissionResponse]:
+    direct_session = await direct_sessions.get_session(session, direct_id=direct_id, user_id=user.id)
+    rows = await transmissions.list_direct_transmissions(session, direct_id=direct_session.id)
+    return ItemList(items=[TransmissionResponse.model_validate(row) for row in rows])

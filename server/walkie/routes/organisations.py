@@ -39,10 +39,10 @@ async def get_organisation(membership: ActiveMembership, session: DatabaseSessio
 
 @router.patch("/orgs/{org_id}")
 async def update_organisation(
-    body: OrganisationUpdate, membership: LockedMembership, session: DatabaseSession
+    body: OrganisationUpdate, membership: LockedMembership, session: DatabaseSession, now: Now
 ) -> OrganisationResponse:
     return await organisations.update_organisation(
-        session, membership=membership, name=body.name, plan=body.plan
+        session, membership=membership, name=body.name, plan=body.plan, now=now
     )
 
 

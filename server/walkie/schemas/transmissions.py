@@ -9,6 +9,7 @@ from walkie.schemas.base import Schema
 class TransmissionResponse(Schema):
     id: str
     channel_id: str | None
+    direct_id: str | None
     speaker_id: str | None = Field(description="Null once the speaker's account is deleted.")
     started_at: datetime
     duration_ms: int

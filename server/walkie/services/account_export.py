@@ -22,6 +22,10 @@ OWNER_COLUMNS: tuple[InstrumentedAttribute[Any], ...] = (
     models.Channel.created_by,
     models.ChannelAccess.user_id,
     models.Transmission.speaker_id,
+    models.DirectSession.user_a,
+    models.DirectSession.user_b,
+    models.PendingMove.user_id,
+    models.MissedBroadcast.user_id,
     models.LatestFix.user_id,
     models.TrailFix.user_id,
 )

@@ -45,11 +45,13 @@ async def start_session(
     if callee_id == caller_id:
         raise InvalidFieldError("userId", "must not be the caller's own id")
     await _lock_users(session, (caller_id, callee_id))
+    # The caller's account or rights may have changed while the locks were awaited.
+    membership = await memberships.get_active_membership(session, org_id=org_id, user_id=caller_id)
     if kind is DirectSessionKind.ADMIN_CALL:
         plans.require_dispatcher(membership)
     await memberships.get_target_membership(session, org_id=org_id, user_id=callee_id)
 
-    open_sessions = await _lock_open_sessions(session, has_party(caller_id, callee_id))
+    open_sessions = await _lock_open_sessions(session, _has_party(caller_id, callee_id))
     for existing in open_sessions:
         if existing.org_id == org_id and set(existing.party_ids) == {caller_id, callee_id}:
             if existing.state is DirectSessionState.RINGING and existing.user_b == caller_id:
@@ -80,7 +82,7 @@ async def accept_session(
     direct_session = await get_session(session, direct_id=direct_id, user_id=user_id)
     _require_callee(direct_session, user_id)
     await _lock_users(session, direct_session.party_ids)
-    open_sessions = await _lock_open_sessions(session, has_party(user_id))
+    open_sessions = await _lock_open_sessions(session, _has_party(user_id))
     if direct_session not in open_sessions:
         raise NotRingingError(f"direct session {direct_id} is no longer ringing")
     if direct_session.state is DirectSessionState.RINGING:
@@ -113,15 +115,19 @@ async def end_session(session: AsyncSession, *, direct_id: str, user_id: str, no
 async def time_out_session(
     session: AsyncSession, *, direct_id: str, expected_state: DirectSessionState, now: datetime
 ) -> None:
-    await close_sessions(
+    await _close_sessions(
         session, DirectSession.id == direct_id, DirectSession.state == expected_state, now=now
     )
 
 
-async def close_sessions(session: AsyncSession, *conditions: ColumnElement[bool], now: datetime) -> None:
-    """Close the open sessions that match `conditions`: a ringing one as missed, an active one as ended."""
-    for direct_session in await _lock_open_sessions(session, *conditions):
-        _close_session(session, direct_session, closed_by=None, now=now)
+async def close_member_sessions(session: AsyncSession, *, membership: Membership, now: datetime) -> None:
+    await _close_sessions(session, DirectSession.org_id == membership.org_id, _has_party(membership.user_id), now=now)
+
+
+async def close_admin_calls(session: AsyncSession, *, org_id: str, now: datetime) -> None:
+    await _close_sessions(
+        session, DirectSession.org_id == org_id, DirectSession.kind == DirectSessionKind.ADMIN_CALL, now=now
+    )
 
 
 async def get_session(session: AsyncSession, *, direct_id: str, user_id: str) -> DirectSession:
@@ -148,7 +154,7 @@ async def list_open_sessions(
 async def list_recent_sessions(session: AsyncSession, *, membership: Membership) -> DirectSessionList:
     recent_sessions = await session.scalars(
         select(DirectSession)
-        .where(DirectSession.org_id == membership.org_id, has_party(membership.user_id))
+        .where(DirectSession.org_id == membership.org_id, _has_party(membership.user_id))
         .order_by(DirectSession.created_at.desc(), DirectSession.id)
         .limit(limits.DIRECT_HISTORY_LENGTH)
     )
@@ -168,12 +174,12 @@ async def mark_sessions_seen(session: AsyncSession, *, membership: Membership) -
 
 async def load_pending_events(session: AsyncSession, membership: Membership) -> list[DirectStateEvent]:
     open_sessions = await list_open_sessions(
-        session, DirectSession.org_id == membership.org_id, has_party(membership.user_id)
+        session, DirectSession.org_id == membership.org_id, _has_party(membership.user_id)
     )
     return [_build_state_event(direct_session) for direct_session in open_sessions]
 
 
-def has_party(*user_ids: str) -> ColumnElement[bool]:
+def _has_party(*user_ids: str) -> ColumnElement[bool]:
     return or_(DirectSession.user_a.in_(user_ids), DirectSession.user_b.in_(user_ids))
 
 
@@ -225,6 +231,12 @@ def _activate_session(
     direct_session.accepted_at = now
     queue_event(session, AccessChanged(direct_session.org_id))
     _queue_state_event(session, direct_session)
+
+
+async def _close_sessions(session: AsyncSession, *conditions: ColumnElement[bool], now: datetime) -> None:
+    """Close the open sessions that match `conditions`: a ringing one as missed, an active one as ended."""
+    for direct_session in await _lock_open_sessions(session, *conditions):
+        _close_session(session, direct_session, closed_by=None, now=now)
 
 
 def _close_session(

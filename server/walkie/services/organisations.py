@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from walkie.models import Membership, MembershipStatus, Organisation, Plan, Role, User
 from walkie.schemas.organisations import OrganisationResponse
-from walkie.services import memberships, permissions
+from walkie.services import direct_sessions, memberships, permissions, plans
 from walkie.services.events import AccessChanged, queue_event, queue_resource_change
 
 
@@ -48,7 +48,7 @@ async def create_organisation(
 
 
 async def update_organisation(
-    session: AsyncSession, *, membership: Membership, name: str | None, plan: Plan | None
+    session: AsyncSession, *, membership: Membership, name: str | None, plan: Plan | None, now: datetime
 ) -> OrganisationResponse:
     permissions.require_owner(membership)
     if name is not None:
@@ -56,6 +56,8 @@ async def update_organisation(
     if plan is not None:
         membership.organisation.plan = plan
         queue_event(session, AccessChanged(membership.org_id))
+        if not plans.is_premium(membership.organisation):
+            await direct_sessions.close_admin_calls(session, org_id=membership.org_id, now=now)
     queue_resource_change(session, "organisations", org_id=membership.org_id)
     return await describe_organisation(session, membership=membership)
 

@@ -1,7 +1,8 @@
+import heapq
 from collections.abc import Sequence
 from datetime import datetime
 
-from sqlalchemy import select, true
+from sqlalchemy import ColumnElement, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -37,15 +38,24 @@ async def record_transmission(
     return transmission
 
 
-async def list_channel_transmissions(session: AsyncSession, *, channel_id: str) -> Sequence[Transmission]:
-    """Return the channel's latest transmissions, newest first."""
-    query = (
-        select(Transmission)
-        .where(Transmission.channel_id == channel_id)
-        .order_by(Transmission.started_at.desc())
-        .limit(limits.TRANSMISSION_LOG_LENGTH)
+async def list_channel_transmissions(session: AsyncSession, *, channel: Channel) -> Sequence[Transmission]:
+    """Return the latest transmissions heard on `channel`, broadcasts included, newest first."""
+    # Two queries, because each can stop early in its own index.
+    own_transmissions = await _list_latest(session, Transmission.channel_id == channel.id)
+    broadcasts = await _list_latest(
+        session,
+        Transmission.org_id == channel.org_id,
+        Transmission.kind == TransmissionKind.BROADCAST,
+        Transmission.started_at >= channel.created_at,
     )
-    return (await session.scalars(query)).all()
+    return heapq.nlargest(
+        limits.TRANSMISSION_LOG_LENGTH, [*own_transmissions, *broadcasts], key=lambda row: row.started_at
+    )
+
+
+async def list_direct_transmissions(session: AsyncSession, *, direct_id: str) -> Sequence[Transmission]:
+    """Return the session's latest transmissions, newest first."""
+    return await _list_latest(session, Transmission.direct_id == direct_id)
 
 
 async def get_last_transmissions(
@@ -66,3 +76,8 @@ async def get_last_transmissions(
         .where(Channel.id.in_(channel_ids))
     )
     return {row[0]: row[1] for row in rows}
+
+
+async def _list_latest(session: AsyncSession, *conditions: ColumnElement[bool]) -> Sequence[Transmission]:
+    query = select(Transmission).where(*conditions).order_by(Transmission.started_at.desc())
+    return (await session.scalars(query.limit(limits.TRANSMISSION_LOG_LENGTH))).all()
