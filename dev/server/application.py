@@ -20,8 +20,7 @@ from walkie.startup import prepare_database
 @asynccontextmanager
 async def run_demo(app: FastAPI) -> AsyncIterator[None]:
     await seed_demo_data(app.state.context)
-    async with run_demo_drivers(app.state.context):
-        async with run_scripted_members(app.state.context):
+    async with run_demo_drivers(app.state.context), run_scripted_members(app.state.context):
         yield
 
 

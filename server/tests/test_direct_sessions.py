@@ -26,7 +26,12 @@ async def get_recent_list(team, account):
 
 @pytest.mark.parametrize(
     ("role", "action", "expected_state"),
-    [("member", "accept", "active"), ("member", "decline", "declined"), ("member", "end", "declined"), ("owner", "end", "missed")],
+    [
+        ("member", "accept", "active"),
+        ("member", "decline", "declined"),
+        ("member", "end", "declined"),
+        ("owner", "end", "missed"),
+    ],
 )
 async def test_action_on_a_ringing_call_is_idempotent(team, ringing_id, role, action, expected_state):
     responses = [await getattr(team, role).post(f"/direct-sessions/{ringing_id}/{action}") for _ in range(2)]
@@ -84,14 +89,21 @@ async def test_concurrent_calls_leave_each_user_in_at_most_one_session(server, t
     accounts = [team.owner, team.supervisor, team.member, await add_member(server, team.org_id)]
 
     async def call_and_accept(caller, callee):
-        response = await call_user(team.org_id, caller, callee, "direct" if caller in accounts[2:] else "adminCall")
+        response = await call_user(
+            team.org_id, caller, callee, "direct" if caller in accounts[2:] else "adminCall"
+        )
         assert response.status_code in (201, 409)
         if response.status_code == 201:
             answer = await callee.post(f"/direct-sessions/{response.json()['id']}/accept")
             assert answer.status_code in (200, 403, 409)
 
     await asyncio.gather(
-        *(call_and_accept(caller, callee) for caller in accounts for callee in accounts if caller is not callee)
+        *(
+            call_and_accept(caller, callee)
+            for caller in accounts
+            for callee in accounts
+            if caller is not callee
+        )
     )
 
     async with server.context.database.begin() as session:
@@ -149,7 +161,10 @@ async def test_recent_list_is_newest_first_and_holds_only_own_sessions(team, clo
     clock.advance(1000)
     newer_id = await ring_user(team.org_id, team.member, team.supervisor)
 
-    assert [item["id"] for item in (await get_recent_list(team, team.member))["items"]] == [newer_id, ringing_id]
+    assert [item["id"] for item in (await get_recent_list(team, team.member))["items"]] == [
+        newer_id,
+        ringing_id,
+    ]
     assert [item["id"] for item in (await get_recent_list(team, team.owner))["items"]] == [ringing_id]
 
 
@@ -172,4 +187,6 @@ async def test_marking_as_seen_clears_the_count(team, ringing_id):
 async def test_export_holds_the_sessions_of_both_parties(team, active_id):
     exports = [(await account.get("/me/export")).json() for account in (team.owner, team.member)]
 
-    assert [[row["id"] for row in export["records"]["directSessions"]] for export in exports] == [[active_id]] * 2
+    assert [[row["id"] for row in export["records"]["directSessions"]] for export in exports] == [
+        [active_id]
+    ] * 2

@@ -104,6 +104,4 @@ async def run_scripted_member(
         proxy=None,
     ) as websocket:
         with suppress(ConnectionClosed):
-            await ScriptedMember(
-                websocket, channel_id=channel_id
-            ).handle_messages()
+            await ScriptedMember(websocket, channel_id=channel_id).handle_messages()

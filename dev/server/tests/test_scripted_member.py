@@ -18,7 +18,9 @@ async def newcomer(monkeypatch):
     stand_in = StandInServer(user_ids=["robin", "ann"], channel_ids=["yard"], clock=ManualClock())
     async with await stand_in.start(port=0) as server:
         url = f"ws://127.0.0.1:{server.sockets[0].getsockname()[1]}/ws"
-        member_task = asyncio.create_task(member.run_scripted_member(url=url, token="robin", channel_id="yard"))
+        member_task = asyncio.create_task(
+            member.run_scripted_member(url=url, token="robin", channel_id="yard")
+        )
         headers = {"Authorization": "Bearer ann"}
         async with connect(url, additional_headers=headers, proxy=None, max_queue=None) as websocket:
             client = SocketClient(websocket)

@@ -15,7 +15,9 @@ async def send_broadcast(sender, clock, duration_ms):
     await sender.release_floor("broadcast")
 
 
-async def test_acceptance_check_8_members_of_three_channels_each_hear_a_broadcast_once(server, sockets, team, sender):
+async def test_acceptance_check_8_members_of_three_channels_each_hear_a_broadcast_once(
+    server, sockets, team, sender
+):
     clients = []
     for name in ("North", "South", "East"):
         channel_id = await create_channel(server, team.org_id, name)
@@ -25,7 +27,9 @@ async def test_acceptance_check_8_members_of_three_channels_each_hear_a_broadcas
     await sender.send_audio("broadcast", b"opus")
     await sender.synchronise()
 
-    assert [[frame["channelKey"] for frame in await client.drain("audio")] for client in clients] == [["broadcast"]] * 3
+    assert [[frame["channelKey"] for frame in await client.drain("audio")] for client in clients] == [
+        ["broadcast"]
+    ] * 3
 
 
 async def test_other_organisations_do_not_hear_a_broadcast(sockets, free_team, sender):
@@ -61,7 +65,11 @@ async def test_channels_are_busy_during_a_broadcast(team, sender, speaker):
 
     answer = await speaker.request_floor(team.channel_id)
 
-    assert (answer["type"], answer["holderId"], answer["kind"]) == ("floor.busy", team.supervisor.id, "broadcast")
+    assert (answer["type"], answer["holderId"], answer["kind"]) == (
+        "floor.busy",
+        team.supervisor.id,
+        "broadcast",
+    )
 
 
 async def test_second_broadcast_is_busy(sender, listener):

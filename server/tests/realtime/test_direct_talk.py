@@ -23,7 +23,9 @@ async def advance_clock(sockets, clock, duration_ms):
     await sockets.wait_until_idle()
 
 
-async def test_acceptance_check_5_unanswered_call_is_missed_on_both_sides_after_30_s(sockets, team, clock, speaker, listener):
+async def test_acceptance_check_5_unanswered_call_is_missed_on_both_sides_after_30_s(
+    sockets, team, clock, speaker, listener
+):
     await ring_user(team.org_id, team.owner, team.member)
 
     await advance_clock(sockets, clock, 29_999)
@@ -39,7 +41,9 @@ async def test_callee_who_connects_during_the_ring_is_rung(sockets, team):
 
 
 async def test_ringing_session_cannot_be_joined(team, listener):
-    assert (await listener.join(await ring_user(team.org_id, team.owner, team.member)))["code"] == "channel_not_found"
+    assert (await listener.join(await ring_user(team.org_id, team.owner, team.member)))[
+        "code"
+    ] == "channel_not_found"
 
 
 async def test_parties_hear_each_other(direct_id, speaker, listener):
@@ -117,7 +121,11 @@ async def test_admin_call_is_granted_and_logged_as_such(team, listener):
     await listener.receive("transmission.logged")
 
     (transmission,) = await team.member.list_items(f"/direct-sessions/{direct_id}/transmissions")
-    assert (grant["kind"], transmission["kind"], transmission["directId"]) == ("adminCall", "adminCall", direct_id)
+    assert (grant["kind"], transmission["kind"], transmission["directId"]) == (
+        "adminCall",
+        "adminCall",
+        direct_id,
+    )
 
 
 async def test_deleting_an_account_ends_its_session_for_the_other_party(team, direct_id, listener):

@@ -12,12 +12,15 @@ async def private_sockets(sockets, team):
     """The owner's and the member's sockets on the private channel, to which the member has access."""
     await team.owner.put(f"/channels/{team.private_channel_id}/members/{team.member.id}")
     return [
-        await sockets.connect(account, team.org_id, team.private_channel_id) for account in (team.owner, team.member)
+        await sockets.connect(account, team.org_id, team.private_channel_id)
+        for account in (team.owner, team.member)
     ]
 
 
 async def revoke_private_access(team):
-    (await team.owner.delete(f"/channels/{team.private_channel_id}/members/{team.member.id}")).raise_for_status()
+    (
+        await team.owner.delete(f"/channels/{team.private_channel_id}/members/{team.member.id}")
+    ).raise_for_status()
 
 
 async def remove_member(team):
@@ -66,7 +69,9 @@ async def test_removed_speaker_is_cut_off_and_disconnected(team, speaker, listen
 
 
 async def test_sign_out_closes_only_that_sessions_socket(server, sockets, team, speaker):
-    other_device = await sockets.connect(await server.sign_in(team.member.email), team.org_id, team.channel_id)
+    other_device = await sockets.connect(
+        await server.sign_in(team.member.email), team.org_id, team.channel_id
+    )
 
     await team.member.post("/auth/sign-out")
 
@@ -74,7 +79,9 @@ async def test_sign_out_closes_only_that_sessions_socket(server, sockets, team, 
     assert (await other_device.request_floor(team.channel_id))["type"] == "floor.granted"
 
 
-async def test_account_deleted_in_mid_transmission_is_signed_out_and_logged_anonymously(team, speaker, listener):
+async def test_account_deleted_in_mid_transmission_is_signed_out_and_logged_anonymously(
+    team, speaker, listener
+):
     await speaker.request_floor(team.channel_id)
 
     (await team.member.delete("/me")).raise_for_status()

@@ -7,18 +7,24 @@ from tests.support.factories import create_channel
 
 @pytest.fixture
 async def dispatch_ids(server, team):
-    return [await create_channel(server, team.org_id, f"Route {index}", is_dispatch=True) for index in range(5)]
+    return [
+        await create_channel(server, team.org_id, f"Route {index}", is_dispatch=True) for index in range(5)
+    ]
 
 
 async def scan_channels(client, channel_ids):
     """Return the answers as (type, channelKey, error code or leave reason)."""
     await client.send("scan", channelKeys=channel_ids)
     events = await client.drain("joined", "left", "error")
-    return [(event["type"], event["channelKey"], event.get("code") or event.get("reason")) for event in events]
+    return [
+        (event["type"], event["channelKey"], event.get("code") or event.get("reason")) for event in events
+    ]
 
 
 async def test_four_dispatch_channels_can_be_scanned_beside_the_selected_one(listener, dispatch_ids):
-    assert await scan_channels(listener, dispatch_ids[:4]) == [("joined", key, None) for key in dispatch_ids[:4]]
+    assert await scan_channels(listener, dispatch_ids[:4]) == [
+        ("joined", key, None) for key in dispatch_ids[:4]
+    ]
 
 
 async def test_five_channels_are_refused(listener, dispatch_ids):
@@ -69,7 +75,9 @@ async def test_scanner_can_reply_on_a_scanned_channel(listener, dispatch_ids):
     assert (await listener.request_floor(dispatch_ids[0]))["type"] == "floor.granted"
 
 
-async def test_simultaneous_scanned_channels_arrive_as_separate_streams(sockets, team, listener, dispatch_ids):
+async def test_simultaneous_scanned_channels_arrive_as_separate_streams(
+    sockets, team, listener, dispatch_ids
+):
     await scan_channels(listener, dispatch_ids[:2])
     expected_frames = []
     for account, channel_id in zip((team.member, team.supervisor), dispatch_ids, strict=False):
@@ -77,7 +85,9 @@ async def test_simultaneous_scanned_channels_arrive_as_separate_streams(sockets,
         grant = await client.request_floor(channel_id)
         await client.send_audio(channel_id, channel_id.encode())
         await client.synchronise()
-        expected_frames.append((channel_id, grant["streamId"], base64.b64encode(channel_id.encode()).decode()))
+        expected_frames.append(
+            (channel_id, grant["streamId"], base64.b64encode(channel_id.encode()).decode())
+        )
 
     frames = await listener.drain("audio")
 

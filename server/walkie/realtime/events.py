@@ -9,8 +9,8 @@ from walkie.schemas.base import Identifier, Schema
 from walkie.schemas.broadcasts import BroadcastReportEvent, MissedBroadcastsEvent
 from walkie.schemas.channel_moves import ChannelMovedEvent
 from walkie.schemas.direct_sessions import DirectStateEvent
-from walkie.schemas.transmissions import TransmissionResponse
 from walkie.schemas.location import LocationAcknowledgement, LocationEvent, LocationRequest
+from walkie.schemas.transmissions import TransmissionResponse
 
 BROADCAST_KEY = "broadcast"
 BINARY_SUBPROTOCOL = "walkie.v1.binary"

@@ -1,8 +1,8 @@
 from fastapi import APIRouter
 
 from walkie.routes.dependencies import ActiveMembership, CurrentUser, DatabaseSession, Now, PathId
-from walkie.schemas.direct_sessions import DirectSessionCreate, DirectSessionList, DirectSessionResponse
 from walkie.schemas.base import ItemList
+from walkie.schemas.direct_sessions import DirectSessionCreate, DirectSessionList, DirectSessionResponse
 from walkie.schemas.transmissions import TransmissionResponse
 from walkie.services import direct_sessions, transmissions
 

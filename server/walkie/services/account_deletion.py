@@ -19,9 +19,10 @@ async def delete_account(session: AsyncSession, storage: FileStorage, *, user: U
     )
     for org_id in org_ids:
         await memberships.lock_organisation(session, org_id=org_id)
-    for membership in await memberships.list_user_memberships(session, user_id=user.id):
-        await members.leave_organisation(session, membership=membership)
+    # Revoked first, so that open sockets are told to sign out, not that a membership has ended.
     await sessions.revoke_user_sessions(session, user_id=user.id)
+    for membership in await memberships.list_user_memberships(session, user_id=user.id):
+        await members.leave_organisation(session, membership=membership, now=now)
     if user.email is not None:
         await _erase_email_address(session, user.email)
     await session.execute(delete(User).where(User.id == user.id))

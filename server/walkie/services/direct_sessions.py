@@ -121,7 +121,9 @@ async def time_out_session(
 
 
 async def close_member_sessions(session: AsyncSession, *, membership: Membership, now: datetime) -> None:
-    await _close_sessions(session, DirectSession.org_id == membership.org_id, _has_party(membership.user_id), now=now)
+    await _close_sessions(
+        session, DirectSession.org_id == membership.org_id, _has_party(membership.user_id), now=now
+    )
 
 
 async def close_admin_calls(session: AsyncSession, *, org_id: str, now: datetime) -> None:

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from walkie.errors import OwnershipTransferRequiredError
 from walkie.models import Channel, ChannelAccess, Membership, MembershipStatus, Role
 from walkie.schemas.members import MemberResponse
-from walkie.services import locations, memberships, permissions
+from walkie.services import broadcasts, channel_moves, direct_sessions, locations, memberships, permissions
 from walkie.services.presence import PresenceReader
 
 
@@ -55,27 +55,27 @@ async def remove_member(
 ) -> None:
     """Remove another member, or leave when `user_id` is the caller's."""
     if user_id == membership.user_id:
-        await leave_organisation(session, membership=membership)
+        await leave_organisation(session, membership=membership, now=now)
         return
     permissions.require_supervisor(membership)
     target = await memberships.get_target_membership(session, org_id=membership.org_id, user_id=user_id)
     permissions.require_role_management(membership, target.role)
-    await end_membership(session, membership=target)
+    await end_membership(session, membership=target, now=now)
     # The row stays, so that invites from before the removal do not let the user back in.
     target.status = MembershipStatus.REMOVED
     target.removed_at = now
 
 
-async def leave_organisation(session: AsyncSession, *, membership: Membership) -> None:
+async def leave_organisation(session: AsyncSession, *, membership: Membership, now: datetime) -> None:
     if membership.role is Role.OWNER:
         raise OwnershipTransferRequiredError(
             f"the owner must first transfer or delete organisation {membership.org_id}"
         )
-    await end_membership(session, membership=membership)
+    await end_membership(session, membership=membership, now=now)
     await session.delete(membership)
 
 
-async def end_membership(session: AsyncSession, *, membership: Membership) -> None:
+async def end_membership(session: AsyncSession, *, membership: Membership, now: datetime) -> None:
     """Erase what belongs to the membership. Leaving, removal and account deletion all call this."""
     await session.execute(
         delete(ChannelAccess).where(
@@ -83,5 +83,8 @@ async def end_membership(session: AsyncSession, *, membership: Membership) -> No
             ChannelAccess.channel_id.in_(select(Channel.id).where(Channel.org_id == membership.org_id)),
         )
     )
+    await direct_sessions.close_member_sessions(session, membership=membership, now=now)
+    await channel_moves.delete_pending_move(session, membership=membership)
+    await broadcasts.delete_missed_broadcasts(session, membership=membership)
     await locations.erase_member_fixes(session, org_id=membership.org_id, user_id=membership.user_id)
     memberships.queue_membership_change(session, org_id=membership.org_id, user_id=membership.user_id)
