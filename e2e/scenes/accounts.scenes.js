@@ -1,0 +1,60 @@
+import { createEmailAddress } from '../support/api-client.js';
+import { PUBLIC_API_URL } from '../support/app-browser.js';
+import { ALL_VARIANTS, expect, test } from '../support/scene-fixtures.js';
+
+test('sign-in', async ({ openApp, captureScreen }) => {
+  const page = await openApp();
+  await expect(page.getByRole('button', { name: 'Email me a code' })).toBeVisible();
+  await captureScreen(page, 'sign-in', ALL_VARIANTS);
+
+  await page.getByRole('button', { name: 'Change server' }).click();
+  await page.getByLabel('Server address').fill('http://radio.example.com');
+  await page.getByRole('button', { name: 'Connect' }).click();
+  await captureScreen(page, 'server-address');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await page.getByLabel('Email', { exact: true }).fill(createEmailAddress());
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await page.getByLabel('Sign-in code').fill('481516');
+  await captureScreen(page, 'sign-in-code');
+});
+
+test('sign-in failures', async ({ openApp, captureScreen, consoleErrors }) => {
+  consoleErrors.allow(/ERR_FAILED/);
+  const page = await openApp({ path: '/sign-in-callback?error=identity_provider_failed' });
+  await expect(page.getByText("You aren't signed in")).toBeVisible();
+  await captureScreen(page, 'sign-in-failed');
+
+  await page.route(`${PUBLIC_API_URL}/**`, (route) => route.abort());
+  await page.getByRole('button', { name: 'Back to sign-in' }).click();
+  await expect(page.getByText(/^Can't reach the server/)).toBeVisible();
+  await captureScreen(page, 'server-unreachable');
+});
+
+test('profile set-up', async ({ api, openApp, captureScreen }) => {
+  const page = await openApp({ user: await api.createUser() });
+  await expect(page.getByLabel('Display name')).toBeVisible();
+  await captureScreen(page, 'profile-setup', ['light', 'dark', 'narrow']);
+
+  await page.getByLabel(/^Callsign/).fill('van 7!');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await captureScreen(page, 'profile-setup-errors');
+});
+
+test('account', async ({ api, openApp, captureScreen }) => {
+  const user = await api.createUser({ displayName: 'Luis Bravo', callsign: 'VAN7' });
+  const page = await openApp({ user, path: '/account' });
+  await expect(page.getByText('Export my data')).toBeVisible();
+  await captureScreen(page, 'account');
+
+  await page.getByRole('button', { name: /Delete account/ }).click();
+  await captureScreen(page, 'delete-account', ['light', 'dark', 'narrow']);
+
+  await page.goto('/profile');
+  await expect(page.getByLabel('Display name')).toBeVisible();
+  await captureScreen(page, 'profile');
+
+  await page.goto('/privacy');
+  await expect(page.getByText('Who can hear you')).toBeVisible();
+  await captureScreen(page, 'privacy');
+});
