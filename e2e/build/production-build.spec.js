@@ -32,5 +32,5 @@ for (const platform of ['web', 'android', 'ios']) {
 test('the web export shows the sign-in screen with no console error', async ({ openApp }) => {
   const page = await openApp();
 
-  await expect(page.getByLabel('Email')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
 });
