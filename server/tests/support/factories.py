@@ -58,3 +58,11 @@ async def create_team(server, plan=Plan.PREMIUM):
         supervisor=await add_member(server, org_id, "Sue Supervisor", Role.SUPERVISOR),
         member=await add_member(server, org_id, "Max Member"),
     )
+
+
+async def create_invite(account, org_id, **fields):
+    """Create an invite through the API and return its code."""
+    response = await account.post(
+        "/invites", json={"orgId": org_id, "role": "member", "usesLeft": 1, **fields}
+    )
+    return response.raise_for_status().json()["code"]
