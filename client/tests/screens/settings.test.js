@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderOnChannel, runInAct } from '../helpers/talk-driver';
+
+async function renderSettings(options) {
+  const driver = await renderOnChannel({ url: '/settings', ...options });
+  return { ...driver, getSettings: () => driver.runtime.store.getState().settings };
+}
+
+test.each([
+  ['On duty', { onDuty: false }],
+  ['Tones', { tonesOn: false }],
+  ['Vibration', { hapticsOn: false }],
+  ['Data saver', { dataSaver: true }],
+])('the %s switch saves its setting', async (label, expectedSettings) => {
+  const { pressControl, getSettings } = await renderSettings();
+
+  await pressControl(label, 'switch');
+
+  expect(getSettings()).toMatchObject(expectedSettings);
+});
+
+test.each([
+  [/Talk mode/, /Toggle/, { talkMode: 'toggle' }],
+  [/Theme/, /Dark/, { theme: 'dark' }],
+  [/Language/, /English/, { language: 'en' }],
+])('the %s picker saves its setting', async (rowName, optionName, expectedSettings) => {
+  const { pressControl, getSettings } = await renderSettings();
+  await pressControl(rowName);
+
+  await pressControl(optionName, 'radio');
+
+  expect(getSettings()).toMatchObject(expectedSettings);
+});
+
+test('the language picker lists each registered language under its own name', async () => {
+  const { runtime, pressControl } = await renderSettings();
+  runtime.i18n.addResourceBundle('nl', 'translation', { settings: { language: { ownName: 'Nederlands' } } });
+  await runInAct(() => runtime.i18n.changeLanguage('en'));
+
+  await pressControl(/Language/);
+
+  expect(screen.getByRole('radio', { name: /Nederlands/ })).toBeOnTheScreen();
+});
+
+test('signing out asks first', async () => {
+  const { runtime, pressControl } = await renderSettings();
+
+  await pressControl(/Sign out/);
+
+  expect(screen.getByText('Sign out?')).toBeOnTheScreen();
+  expect(runtime.session.getSnapshot().status).toBe('signedIn');
+});

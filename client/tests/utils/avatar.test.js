@@ -1,0 +1,11 @@
+import { getInitials } from '~/utils/avatar';
+
+test.each([
+  ['Luis Bravo', 'LB'],
+  ['  maya  de la Cruz ', 'MC'],
+  ['Jo', 'J'],
+  ['𠮷田 太郎', '𠮷太'],
+  [null, ''],
+])('the initials of %p are %p', (name, expectedInitials) => {
+  expect(getInitials(name)).toBe(expectedInitials);
+});

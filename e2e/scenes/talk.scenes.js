@@ -1,0 +1,190 @@
+import { ALL_VARIANTS, expect, test } from '../support/scene-fixtures.js';
+
+const USERS = [
+  { displayName: 'Maya Okafor', callsign: 'BASE' },
+  { displayName: 'Luis Bravo', callsign: 'VAN7', role: 'supervisor' },
+  { displayName: 'Amir Khan' },
+  { displayName: 'Jo Novak', callsign: 'BIKE2' },
+];
+const CHANNELS = [{ name: 'Yard' }, { name: 'North route' }, { name: 'Shift leads', isPrivate: true }];
+const ONE_PER_THEME = ['light', 'dark'];
+
+/** A notice or a floor request lasts 3 s, which is less than a capture takes, so those timers never fire. */
+function suspendThreeSecondTimers() {
+  const { setTimeout } = window;
+  window.setTimeout = (callback, delayMs, ...rest) =>
+    delayMs === 3000 ? 0 : setTimeout(callback, delayMs, ...rest);
+}
+
+function freezePageClock(page, offsetMs) {
+  return page.evaluate((offset) => {
+    const nowMs = Date.now() + offset;
+    Date.now = () => nowMs;
+  }, offsetMs);
+}
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+
+async function openChannel({ api, openApp }, { users = USERS, channels = CHANNELS, ...appOptions } = {}) {
+  const team = await api.createTeam({ plan: 'premium', users, channels });
+  const [channel] = team.channels;
+  const page = await openApp({ user: team.users[0], path: `/channels/${channel.id}`, ...appOptions });
+  await page.getByTestId('talk-status').click({ position: { x: 4, y: 4 } });
+  await page.evaluate(suspendThreeSecondTimers);
+  return { page, channel, users: team.users };
+}
+
+async function startTalking(connectSocket, user, channelKey) {
+  const socket = await connectSocket(user);
+  await socket.joinChannel(channelKey);
+  return socket.startTransmission(channelKey);
+}
+
+test('a busy channel', async ({ api, openApp, connectSocket, captureScreen }) => {
+  const { page, channel, users } = await openChannel({ api, openApp });
+  await expect(getButton(page, 'Hold to talk')).toBeVisible();
+  await captureScreen(page, 'empty', ONE_PER_THEME);
+
+  for (const user of users.slice(1).reverse()) {
+    const stopTransmission = await startTalking(connectSocket, user, channel.id);
+    await expect(page.getByTestId('talk-status')).toContainText('0:01');
+    await stopTransmission();
+  }
+  await expect(page.getByRole('button', { name: /^Play / })).toHaveCount(3);
+  await captureScreen(page, 'idle', ALL_VARIANTS);
+
+  await startTalking(connectSocket, users[1], channel.id);
+  await expect(getButton(page, 'Listening')).toBeVisible();
+  await captureScreen(page, 'receiving', ['light', 'dark', 'desktop-dark']);
+
+  await page.getByRole('tab', { name: /Members/ }).click();
+  await page.keyboard.press('Space', { delay: 300 });
+  await expect(getButton(page, 'Channel busy')).toBeVisible();
+  await captureScreen(page, 'busy-with-members', ['light', 'dark', 'narrow']);
+});
+
+test('a transmission up to its time limit', async ({ api, openApp, connectSocket, captureScreen }) => {
+  const { page, channel, users } = await openChannel({ api, openApp });
+  await (await connectSocket(users[1])).joinChannel(channel.id);
+  await expect(getButton(page, 'Hold to talk')).toBeVisible();
+
+  await page.keyboard.down('Space');
+  await expect(getButton(page, 'Release to listen')).toBeVisible();
+  await freezePageClock(page, 12_000);
+  await expect(page.getByTestId('talk-status')).toContainText(/0:1\d/);
+  await captureScreen(page, 'transmitting', ONE_PER_THEME);
+
+  await freezePageClock(page, 44_000);
+  await expect(page.getByText(/\d s left/)).toBeVisible();
+  await captureScreen(page, 'ending-soon', ['dark']);
+
+  await freezePageClock(page, 5000);
+  await expect(getButton(page, "Time's up")).toBeVisible();
+  await captureScreen(page, 'time-limit', ['light']);
+});
+
+test('a slow server, then no connection', async ({ api, openApp, captureScreen, consoleErrors }) => {
+  consoleErrors.allow(/ERR_INTERNET_DISCONNECTED/);
+  const { page } = await openChannel({ api, openApp });
+  await expect(getButton(page, 'Hold to talk')).toBeVisible();
+
+  await page.evaluate(() => {
+    WebSocket.prototype.send = () => {};
+  });
+  await page.keyboard.down('Space');
+  await expect(getButton(page, 'One moment…')).toBeVisible();
+  await captureScreen(page, 'requesting', ['light']);
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('No connection')).toBeVisible();
+  await captureScreen(page, 'offline', ['light', 'dark', 'narrow', 'desktop']);
+});
+
+test('an interruption by a broadcast', async ({ api, openApp, connectSocket, captureScreen }) => {
+  const { page, users } = await openChannel({ api, openApp });
+  await expect(getButton(page, 'Hold to talk')).toBeVisible();
+  await page.keyboard.down('Space');
+  await expect(getButton(page, 'Release to listen')).toBeVisible();
+
+  await (await connectSocket(users[1])).startTransmission('broadcast');
+
+  await expect(getButton(page, 'Interrupted')).toBeVisible();
+  await captureScreen(page, 'interrupted', ['dark']);
+});
+
+test('microphone denied', async ({ api, openApp, captureScreen }) => {
+  const { page } = await openChannel({ api, openApp }, { permissions: [] });
+  await expect(getButton(page, 'Listen only')).toBeVisible();
+  await captureScreen(page, 'microphone-denied', ['light', 'dark', 'narrow']);
+
+  await getButton(page, 'Open settings').click();
+  await expect(page.getByText('Allow the microphone')).toBeVisible();
+  await captureScreen(page, 'microphone-help', ['light']);
+});
+
+test('off duty', async ({ api, openApp, captureScreen }) => {
+  const { page } = await openChannel({ api, openApp }, { settings: { onDuty: false } });
+  await expect(getButton(page, 'Go on duty')).toBeVisible();
+  await captureScreen(page, 'off-duty', ['dark']);
+});
+
+test('audio blocked by the browser', async ({ api, openApp, captureScreen }) => {
+  const { page } = await openChannel({ api, openApp });
+  await page.addInitScript(() => {
+    Object.defineProperty(BaseAudioContext.prototype, 'state', { get: () => 'suspended' });
+  });
+  await page.reload();
+  await expect(getButton(page, 'Tap to listen')).toBeVisible();
+  await captureScreen(page, 'tap-to-listen', ['light']);
+});
+
+test('long names in a private channel', async ({ api, openApp, connectSocket, captureScreen }) => {
+  const { page, channel, users } = await openChannel(
+    { api, openApp },
+    {
+      users: [
+        USERS[0],
+        {
+          displayName: 'Maximiliana Featherstonehaugh-Villanueva',
+          callsign: 'WAREHOUSE123',
+          role: 'supervisor',
+        },
+      ],
+      channels: [{ name: 'Northern warehouse night shift', isPrivate: true }],
+    },
+  );
+  await expect(getButton(page, 'Hold to talk')).toBeVisible();
+  await startTalking(connectSocket, users[1], channel.id);
+  await expect(getButton(page, 'Listening')).toBeVisible();
+  await page.getByRole('tab', { name: /Members/ }).click();
+  await captureScreen(page, 'long-names', ['narrow']);
+});
+
+test('a channel that is not available', async ({ api, openApp, captureScreen }) => {
+  const { users } = await api.createTeam({ users: [USERS[0]] });
+  const page = await openApp({ user: users[0], path: '/channels/ch_missing' });
+  await expect(page.getByText('Channel not available')).toBeVisible();
+  await captureScreen(page, 'unavailable', ['light']);
+});
+
+test('the talk bar and ride mode', async ({ api, openApp, connectSocket, captureScreen }) => {
+  const { page, channel, users } = await openChannel({ api, openApp });
+  await getButton(page, 'Ride mode').click();
+  await expect(getButton(page, 'Exit ride mode')).toBeVisible();
+  await captureScreen(page, 'ride-idle', ['light']);
+
+  await page.keyboard.down('Space');
+  await expect(getButton(page, 'Release to listen')).toBeVisible();
+  await captureScreen(page, 'ride-transmitting', ['narrow']);
+  await page.keyboard.up('Space');
+  await expect(getButton(page, 'Hold to talk')).toBeVisible();
+
+  await startTalking(connectSocket, users[1], channel.id);
+  await expect(getButton(page, 'Listening')).toBeVisible();
+  await captureScreen(page, 'ride-receiving', ['dark']);
+
+  await getButton(page, 'Exit ride mode').click();
+  await getButton(page, 'Back').click();
+  await expect(page.getByTestId('talk-bar')).toContainText('Luis Bravo is talking');
+  await captureScreen(page, 'talk-bar', ['light', 'dark', 'narrow']);
+});
