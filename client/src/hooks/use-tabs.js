@@ -8,11 +8,13 @@ export function useTabs() {
   const organisation = useOrganisation();
   const [, , groupName, routeName = 'index'] = useSegments();
   const isInsideTabs = groupName === '(tabs)';
+  // A channel's talk screen belongs to the Channels tab.
+  const activeName = isInsideTabs ? routeName : groupName === 'channels' && 'index';
   const tabs = TABS.filter((tab) => tab.isVisible?.(organisation) ?? true);
 
   return {
     tabs,
-    activeTab: isInsideTabs ? tabs.find((tab) => tab.name === routeName) : undefined,
+    activeTab: tabs.find((tab) => tab.name === activeName),
     openTab: (tab) => (isInsideTabs ? router.navigate(tab.href) : router.dismissTo(tab.href)),
   };
 }

@@ -22,6 +22,7 @@ test.each([
 
 test.each([
   [/Talk mode/, /Toggle/, { talkMode: 'toggle' }],
+  [/Audio output/, /Earpiece/, { audioRoute: 'earpiece' }],
   [/Theme/, /Dark/, { theme: 'dark' }],
   [/Language/, /English/, { language: 'en' }],
 ])('the %s picker saves its setting', async (rowName, optionName, expectedSettings) => {
@@ -41,6 +42,15 @@ test('the language picker lists each registered language under its own name', as
   await pressControl(/Language/);
 
   expect(screen.getByRole('radio', { name: /Nederlands/ })).toBeOnTheScreen();
+});
+
+test('location sharing waits for consent', async () => {
+  const { pressControl, getSettings } = await renderSettings();
+
+  await pressControl('Share my location', 'switch');
+
+  expect(screen.getByText('Share your location?')).toBeOnTheScreen();
+  expect(getSettings().sharingOn).toBe(false);
 });
 
 test('signing out asks first', async () => {

@@ -150,6 +150,17 @@ describe('listening', () => {
     expect(screen.getAllByRole('button', { name: /^Play / })).toHaveLength(1);
   });
 
+  test('the audio output control shows the route in use, not a missing headset', async () => {
+    const { adapters, pressControl } = await renderOnChannel();
+    await pressControl('Audio output: Speaker');
+    await pressControl(/Bluetooth/, 'radio');
+    expect(screen.getByRole('button', { name: 'Audio output: Speaker' })).toBeOnTheScreen();
+
+    await runInAct(() => adapters.audioRoute.setHeadsets(['bluetooth']));
+
+    expect(screen.getByRole('button', { name: 'Audio output: Bluetooth' })).toBeOnTheScreen();
+  });
+
   test('Replay plays the last transmission again', async () => {
     const { adapters, hearSpeech, pressControl } = await renderOnChannel();
     expect(screen.getByRole('button', { name: 'Replay' })).toBeDisabled();

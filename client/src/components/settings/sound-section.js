@@ -2,14 +2,25 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Section } from '~/components/section';
+import { SettingPicker } from '~/components/settings/setting-picker';
 import { SettingSwitch } from '~/components/settings/setting-switch';
+import { useAudioRouteOptions } from '~/hooks/use-audio-route-options';
 
 /** What the user hears and feels, and how much data speech takes. */
 export function SoundSection() {
   const { t } = useTranslation();
+  const { options, activeRoute } = useAudioRouteOptions();
 
   return (
     <Section title={t('settings.sound')}>
+      {activeRoute ? (
+        <SettingPicker
+          name="audioRoute"
+          icon="volume-2"
+          label={t('settings.audioRoute.label')}
+          options={options}
+        />
+      ) : null}
       <SettingSwitch
         name="tonesOn"
         icon="music"

@@ -1,12 +1,16 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '~/components/section';
 import { SettingPicker } from '~/components/settings/setting-picker';
 import { SettingSwitch } from '~/components/settings/setting-switch';
+import { SettingsRow } from '~/components/settings-row';
+import { usePttKeyLabel } from '~/hooks/use-ptt-key-label';
 
 /** How the user transmits. */
 export function TalkingSection() {
   const { t } = useTranslation();
+  const keyLabel = usePttKeyLabel();
 
   return (
     <Section title={t('settings.talking')}>
@@ -34,6 +38,18 @@ export function TalkingSection() {
             description: t('settings.talkMode.toggleDescription'),
           },
         ]}
+      />
+      <SettingsRow
+        icon="target"
+        label={t('device.key.title')}
+        value={keyLabel ?? t('settings.noKey')}
+        onPress={() => router.navigate('/hardware-key')}
+      />
+      <SettingsRow
+        icon="activity"
+        label={t('device.check.title')}
+        description={t('device.check.subtitle')}
+        onPress={() => router.navigate('/radio-check')}
       />
     </Section>
   );

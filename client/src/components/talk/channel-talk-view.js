@@ -2,9 +2,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useOrganisation } from '~/api/organisations';
 import { useTransmissions } from '~/api/transmissions';
 import { Header } from '~/components/header';
+import { IconButton } from '~/components/icon-button';
 import { Screen } from '~/components/screen';
+import { AudioRouteControl } from '~/components/talk/audio-route-control';
 import { ChannelPanel } from '~/components/talk/channel-panel';
 import { TalkControl } from '~/components/talk/talk-control';
 import { TalkPane } from '~/components/talk/talk-pane';
@@ -12,8 +15,10 @@ import { useReplayControl } from '~/components/talk/use-replay-control';
 import { useBottomInset } from '~/hooks/use-bottom-inset';
 import { useChannelActivity } from '~/hooks/use-channel-activity';
 import { useNow } from '~/hooks/use-now';
+import { useSession } from '~/hooks/use-session';
 import { useSpeaker } from '~/hooks/use-speaker';
 import { formatRelativeTime } from '~/utils/format-time';
+import { canManageChannel } from '~/utils/permissions';
 
 function useLastTransmissionText(channelId) {
   const { t } = useTranslation();
@@ -28,6 +33,8 @@ function useLastTransmissionText(channelId) {
 /** The talk screen of `channel`. Without `backHref` it is the pane beside the channel list. */
 export function ChannelTalkView({ channel, backHref }) {
   const { t } = useTranslation();
+  const organisation = useOrganisation();
+  const { userId } = useSession();
   const bottomInset = useBottomInset();
   const { onlineCount = channel.onlineCount } = useChannelActivity(channel.id);
   const replayControl = useReplayControl(channel.id);
@@ -40,7 +47,17 @@ export function ChannelTalkView({ channel, backHref }) {
     <Screen
       scroll={false}
       width="full"
-      header={<Header title={channel.name} subtitle={subtitle} backHref={backHref} />}
+      header={
+        <Header title={channel.name} subtitle={subtitle} backHref={backHref}>
+          {canManageChannel(organisation, channel, userId) ? (
+            <IconButton
+              icon="sliders"
+              label={t('channels.settings.title')}
+              onPress={() => router.navigate(`/channel-settings/${channel.id}`)}
+            />
+          ) : null}
+        </Header>
+      }
     >
       <View className="flex-1" style={{ paddingBottom: bottomInset }}>
         <TalkPane
@@ -51,6 +68,7 @@ export function ChannelTalkView({ channel, backHref }) {
           controls={
             <>
               <TalkControl {...replayControl} />
+              <AudioRouteControl />
               <TalkControl
                 icon="maximize"
                 label={t('talk.control.rideMode')}

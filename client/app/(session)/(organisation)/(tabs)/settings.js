@@ -4,6 +4,7 @@ import { Header } from '~/components/header';
 import { Screen } from '~/components/screen';
 import { AccountSection } from '~/components/settings/account-section';
 import { DisplaySection } from '~/components/settings/display-section';
+import { LocationSection } from '~/components/settings/location-section';
 import { ProfileRow } from '~/components/settings/profile-row';
 import { SoundSection } from '~/components/settings/sound-section';
 import { TalkingSection } from '~/components/settings/talking-section';
@@ -16,6 +17,7 @@ export default function SettingsScreen() {
       <ProfileRow />
       <TalkingSection />
       <SoundSection />
+      <LocationSection />
       <DisplaySection />
       <AccountSection />
     </Screen>

@@ -6,10 +6,13 @@ import { Header } from '~/components/header';
 import { QueryState } from '~/components/query-state';
 import { Screen } from '~/components/screen';
 import { ChannelTalkView } from '~/components/talk/channel-talk-view';
+import { ChannelsSplitView } from '~/components/talk/channels-split-view';
 import { useChannelRoute } from '~/hooks/use-channel-route';
+import { useIsWide } from '~/hooks/use-is-wide';
 
 export default function TalkScreen() {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const { query, channel } = useChannelRoute();
 
   if (!channel) {
@@ -34,7 +37,7 @@ export default function TalkScreen() {
     <>
       {/* Since iOS 26 a swipe anywhere goes back, which would cancel a hold when the thumb slides. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
-      <ChannelTalkView channel={channel} backHref="/" />
+      {isWide ? <ChannelsSplitView /> : <ChannelTalkView channel={channel} backHref="/" />}
     </>
   );
 }
