@@ -99,6 +99,8 @@ export function startPttKey({ adapters, store, radio }) {
   }
 
   hardwareKeys.subscribe(handleKeyEvent);
+  // The space bar is refused during a capture, and must not transmit either.
+  radio.interceptPress((source) => capture !== null && source === 'keyboard');
   store.subscribe(updateSources);
   radio.subscribe(updateSources);
   appState.subscribe((isActive) => {

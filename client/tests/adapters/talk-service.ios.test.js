@@ -10,6 +10,27 @@ test('keeps the audio engine running on duty, with the microphone closed', async
   expect(phone.audio.state).toMatchObject({ isSessionActive: true, isRunning: true, isRecording: false });
 });
 
+test('without the opt-in, a click on the locked screen fails and reception goes on', async () => {
+  const phone = await startPhone({ settings: { pttKeyCode: 85 } });
+  phone.appState.setActive(false);
+
+  phone.device.clickMediaKey(85);
+  await phone.advance(200);
+
+  expect(phone.runtime.radio.getSnapshot().notice.reason).toBe('microphoneFailed');
+  expect(phone.audio.state).toMatchObject({ isRecording: false, isRunning: true });
+});
+
+test('a recorder that cannot start leaves the audio engine running', async () => {
+  const phone = await startPhone();
+  phone.audio.state.recorderError = 'Failed to start audio engine for recording';
+
+  phone.runtime.radio.press('screen');
+  await phone.advance(200);
+
+  expect(phone.audio.state.isRunning).toBe(true);
+});
+
 describe('talk while locked', () => {
   const settings = { lockedScreenTalk: true, pttKeyCode: 85 };
 

@@ -12,7 +12,8 @@ const selectedChannelIds = { [ORG_ID]: CHANNEL_ID };
 
 async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  // fireEvent returns the promise of an async handler, which may wait for the rest of the test.
+  await act(async () => void fireEvent.press(button));
 }
 
 function clickKey({ hardwareKeys, clock }, keyCode) {

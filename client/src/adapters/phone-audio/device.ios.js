@@ -1,5 +1,7 @@
 import { AudioManager } from 'react-native-audio-api';
 
+export const CAN_START_CAPTURE_IN_BACKGROUND = false;
+
 const configuration = { usesEarpiece: false, isVoiceActive: false, isNowPlayingApp: false };
 
 function getMixingOptions() {

@@ -4,8 +4,11 @@ import { AudioRecorder } from 'react-native-audio-api';
 import { FRAME_SAMPLES, SAMPLE_RATE } from '~/audio/audio-format';
 import { createSerialQueue } from '~/utils/serial-queue';
 
-import { holdAudioEngine, releaseAudioEngine } from './engine';
+import { createAppState } from '../app-state';
+import { CAN_START_CAPTURE_IN_BACKGROUND } from './device';
+import { getAudioGraph, holdAudioEngine, releaseAudioEngine } from './engine';
 
+const appState = createAppState();
 const enqueueTask = createSerialQueue();
 const listenersByHolder = new Map();
 let recorder = null;
@@ -24,9 +27,16 @@ async function openRecorder() {
   // Waiting for the route keeps the first words from going to the phone's own microphone.
   if (!(await holdAudioEngine('recorder'))) throw new Error('audio device is unavailable');
   if (isOpen) return;
+  if (!CAN_START_CAPTURE_IN_BACKGROUND && !appState.isActive()) {
+    throw new Error('capture cannot start in the background');
+  }
   recorder ??= createRecorder();
   const result = await recorder.start();
-  if (result.status === 'error') throw new Error(`AudioRecorder.start failed: ${result.message}`);
+  if (result.status === 'error') {
+    // On iOS a failed start leaves the shared engine stopped, which would end reception too.
+    await getAudioGraph().context.resume();
+    throw new Error(`AudioRecorder.start failed: ${result.message}`);
+  }
   isOpen = true;
 }
 

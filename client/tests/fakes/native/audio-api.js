@@ -110,7 +110,11 @@ export function installFakeAudioApi() {
       },
       async start() {
         const message = state.isRecording ? 'Recorder is already recording' : state.recorderError;
-        if (message) return { status: 'error', message };
+        if (message) {
+          // NativeAudioRecorder.m stops the engine before it tries to start.
+          state.isRunning = false;
+          return { status: 'error', message };
+        }
         state.isRecording = true;
         return { status: 'success' };
       },
