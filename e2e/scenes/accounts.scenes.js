@@ -19,6 +19,12 @@ test('sign-in', async ({ openApp, captureScreen }) => {
   await captureScreen(page, 'sign-in-code');
 });
 
+test('invited visitor', async ({ openApp, captureScreen }) => {
+  const page = await openApp({ path: '/invite/ABCD2345' });
+  await expect(page.getByRole('button', { name: 'Email me a code' })).toBeVisible();
+  await captureScreen(page, 'sign-in-invited');
+});
+
 test('sign-in failures', async ({ openApp, captureScreen, consoleErrors }) => {
   consoleErrors.allow(/ERR_FAILED/);
   const page = await openApp({ path: '/sign-in-callback?error=identity_provider_failed' });

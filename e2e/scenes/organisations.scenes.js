@@ -73,7 +73,11 @@ test('members', async ({ api, openApp, captureScreen }) => {
 
 test('invites', async ({ api, openApp, captureScreen }) => {
   const { org, users } = await api.createTeam({ users: [COURIERS.users[0]] });
-  const { code } = await users[0].post('/invites', { orgId: org.id, role: 'supervisor', email: 'jo@example.com' });
+  const { code } = await users[0].post('/invites', {
+    orgId: org.id,
+    role: 'supervisor',
+    email: 'jo@example.com',
+  });
   const page = await openApp({ user: users[0], path: '/invites/new' });
   await expect(page.getByLabel('Number of people')).toBeVisible();
   await captureScreen(page, 'new-invite');
@@ -86,7 +90,10 @@ test('invites', async ({ api, openApp, captureScreen }) => {
   await expect(page.getByText('jo@example.com')).toBeVisible();
   await captureScreen(page, 'invites');
 
-  const guestPage = await openApp({ user: await api.createUser({ displayName: 'Jo Novak' }), path: `/invite/${code}` });
+  const guestPage = await openApp({
+    user: await api.createUser({ displayName: 'Jo Novak' }),
+    path: `/invite/${code}`,
+  });
   await expect(guestPage.getByText('Join Harbour Couriers?')).toBeVisible();
   await captureScreen(guestPage, 'invite-link');
 });

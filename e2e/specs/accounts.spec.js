@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createEmailAddress } from '../support/api-client.js';
 import { expect, test } from '../support/fixtures.js';
+import { uploadFixes } from '../support/location-fixes.js';
 import { setUpProfile, signInByEmail } from '../support/sign-in-screen.js';
 import { pressPttButton } from '../support/talk-screen.js';
 
@@ -46,22 +47,28 @@ test('a newcomer founds an organisation, and a second person follows the invite 
   await guestPage.getByRole('button', { name: /^Ride,/ }).click();
   await pressPttButton(guestPage);
 
-  await expect(ownerPage.getByRole('button', { name: /^Ride, 2 online, Omar Haddad is talking/ })).toBeVisible();
+  await expect(
+    ownerPage.getByRole('button', { name: /^Ride, 2 online, Omar Haddad is talking/ }),
+  ).toBeVisible();
 });
 
-test('acceptance check 12: a deleted account is signed out and starts again at Profile setup', async ({
+test('acceptance check 12: a deleted account is signed out, leaves the map and starts again at Profile setup', async ({
   api,
   openApp,
   waitForMail,
 }) => {
   const { users } = await api.createTeam({ users: TWO_USERS });
-  const [, member] = users;
+  const [owner, member] = users;
+  await uploadFixes(member, [{ eastM: 0, northM: 0 }]);
+  const marker = (await openApp({ user: owner, path: '/map' })).getByRole('button', { name: /^Luis Bravo/ });
+  await expect(marker).toBeVisible();
   const page = await openApp({ user: member, path: '/account' });
 
   await page.getByRole('button', { name: /Delete account/ }).click();
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await clickButton(page, 'Delete my account');
 
+  await expect(marker).toBeHidden();
   await signInByEmail(page, member.email, waitForMail);
   await expect(page.getByRole('heading', { name: 'Set up your profile' })).toBeVisible();
 });
@@ -81,7 +88,10 @@ test('a removed member loses the organisation at once', async ({ api, openApp, c
 });
 
 test('an uploaded photo is shown, and is part of the exported data', async ({ api, openApp }) => {
-  const page = await openApp({ user: await api.createUser({ displayName: 'Maya Okafor' }), path: '/account' });
+  const page = await openApp({
+    user: await api.createUser({ displayName: 'Maya Okafor' }),
+    path: '/account',
+  });
   await page.getByRole('button', { name: 'Profile' }).click();
   const fileChooser = page.waitForEvent('filechooser');
   await clickButton(page, 'Add photo');
@@ -93,5 +103,8 @@ test('an uploaded photo is shown, and is part of the exported data', async ({ ap
   await page.getByRole('button', { name: /Export my data/ }).click();
 
   const exportedData = JSON.parse(await readFile(await (await download).path(), 'utf8'));
-  expect(exportedData).toMatchObject({ user: { displayName: 'Maya Okafor' }, photoJpegBase64: expect.any(String) });
+  expect(exportedData).toMatchObject({
+    user: { displayName: 'Maya Okafor' },
+    photoJpegBase64: expect.any(String),
+  });
 });

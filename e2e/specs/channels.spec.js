@@ -1,7 +1,10 @@
 import { PUBLIC_API_URL } from '../support/app-browser.js';
 import { expect, test } from '../support/fixtures.js';
 
-test('acceptance check 1: a new organisation lists its new channel with 1 online', async ({ api, openApp }) => {
+test('acceptance check 1: a new organisation lists its new channel with 1 online', async ({
+  api,
+  openApp,
+}) => {
   const page = await openApp({ user: await api.createUser({ displayName: 'Maya Okafor' }) });
 
   await page.getByRole('button', { name: 'Create an organisation' }).click();
@@ -53,4 +56,16 @@ test('the channel list survives a cold start while the server is unreachable', a
   await page.reload();
 
   await expect(page.getByRole('button', { name: /^Yard/ })).toBeVisible();
+});
+
+test("switching organisation shows the other one's channels", async ({ api, openApp }) => {
+  const { users } = await api.createTeam({ users: [{ displayName: 'Maya Okafor' }] });
+  const riders = await users[0].post('/orgs', { name: 'Sunday Riders' });
+  await users[0].post(`/orgs/${riders.id}/channels`, { name: 'Ride' });
+  const page = await openApp({ user: users[0], path: '/organisation' });
+
+  await page.getByRole('button', { name: 'Switch organisation' }).click();
+  await page.getByRole('button', { name: /Sunday Riders/ }).click();
+
+  await expect(page.getByRole('button', { name: /^(Ride|Yard),/ })).toHaveAccessibleName(/^Ride,/);
 });

@@ -1,14 +1,18 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '~/components/button';
 import { Card } from '~/components/card';
 import { Header } from '~/components/header';
 import { IconTile } from '~/components/icon-tile';
 import { Screen } from '~/components/screen';
 import { Text } from '~/components/text';
+import { useSession } from '~/hooks/use-session';
 
 export default function PrivacyScreen() {
   const { t } = useTranslation();
+  const { status } = useSession();
   const topics = [
     { icon: 'mic', title: t('privacy.voice.title'), body: t('privacy.voice.body') },
     { icon: 'headphones', title: t('privacy.listeners.title'), body: t('privacy.listeners.body') },
@@ -33,6 +37,19 @@ export default function PrivacyScreen() {
           <Text variant="callout">{body}</Text>
         </Card>
       ))}
+      {status === 'signedIn' ? (
+        <Button
+          variant="secondary"
+          label={t('privacy.manage')}
+          onPress={() => router.dismissTo('/account')}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          label={t('signIn.callback.back')}
+          onPress={() => router.dismissTo('/sign-in')}
+        />
+      )}
     </Screen>
   );
 }

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner } from '~/components/banner';
 import { Button } from '~/components/button';
 import { Logo } from '~/components/logo';
 import { Screen } from '~/components/screen';
 import { CodeStep } from '~/components/sign-in/code-step';
 import { FeatureCards } from '~/components/sign-in/feature-cards';
+import { InviteBanner } from '~/components/sign-in/invite-banner';
 import { ServerDialog } from '~/components/sign-in/server-dialog';
 import { SignInOptions } from '~/components/sign-in/sign-in-options';
 import { Text } from '~/components/text';
@@ -37,7 +37,7 @@ export default function SignInScreen() {
           </Text>
         </View>
         <FeatureCards />
-        {pendingInviteCode ? <Banner tone="accent" icon="mail" message={t('signIn.invited')} /> : null}
+        {pendingInviteCode ? <InviteBanner code={pendingInviteCode} /> : null}
         <SignInOptions
           initialEmail={email}
           onCodeSent={(address) => setEmailStep({ email: address, isCodeSent: true })}

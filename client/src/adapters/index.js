@@ -7,6 +7,7 @@ import { createAudioSession } from './audio-session';
 import { createBle } from './ble';
 import { createClock } from './clock';
 import { createCodec } from './codec';
+import { createDeepLinks } from './deep-links';
 import { createHaptics } from './haptics';
 import { createHardwareKeys } from './hardware-keys';
 import { createKeepAwake } from './keep-awake';
@@ -33,6 +34,7 @@ export function createAdapters() {
     ble: createBle(),
     clock: createClock(),
     codec: createCodec(),
+    deepLinks: createDeepLinks(),
     haptics: createHaptics(),
     hardwareKeys: createHardwareKeys(),
     http: axios.getAdapter('xhr'),

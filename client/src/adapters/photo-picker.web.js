@@ -1,4 +1,4 @@
-/** Opens the browser's file dialog. expo-image-picker never settles there when the file is not an image. */
+/** Opens the browser's file dialog, limited to formats that the server decodes. */
 export function createPhotoPicker() {
   return {
     /** Resolves to a value for `FormData.append`, or to null when the user cancels. */

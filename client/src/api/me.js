@@ -30,9 +30,7 @@ export function useUpdateProfile() {
 function uploadPhoto(api, photo) {
   const form = new FormData();
   form.append('file', photo);
-  // Without this header axios labels a PUT body as URL-encoded, which Android's multipart builder rejects.
-  const headers = { 'Content-Type': 'multipart/form-data' };
-  return api.put('/me/photo', form, { headers, timeout: PHOTO_UPLOAD_TIMEOUT_MS });
+  return api.put('/me/photo', form, { timeout: PHOTO_UPLOAD_TIMEOUT_MS });
 }
 
 /** Uploads a photo from the picker adapter, or removes the photo when given null. */

@@ -6,7 +6,7 @@ export function pruneSelection({ queryClient, store, i18n }) {
   queryClient.getQueryCache().subscribe(({ action, query }) => {
     if (action?.error?.code === 'not_a_member')
       queryClient.invalidateQueries({ queryKey: ['organisations'] });
-    if (action?.type !== 'success' || action.manual) return;
+    if (action?.type !== 'success' || action.manual || !Array.isArray(action.data)) return;
     const [resource, orgId] = query.queryKey;
     const { selectedOrgId } = store.getState().settings;
     const isMissing = (selectedId) => selectedId !== null && !action.data.some(({ id }) => id === selectedId);

@@ -21,7 +21,7 @@ export function useApiForm({ rules, defaultValues, onSubmit, fieldByErrorCode = 
     defaultValues,
     resolver: joiResolver(Joi.object(rules).unknown()),
   });
-  const { isSubmitting, isSubmitted, isDirty, errors } = formState;
+  const { isSubmitting, isSubmitted, isSubmitSuccessful, isDirty, errors } = formState;
 
   function showError(error) {
     const fieldError = error.fields?.find(({ field }) => field in rules);
@@ -36,5 +36,14 @@ export function useApiForm({ rules, defaultValues, onSubmit, fieldByErrorCode = 
   // The keyboard's Enter key stays active while the button shows its spinner.
   const submit = () => (isSubmitting ? undefined : submitValues());
 
-  return { control, submit, reset, isSubmitting, isSubmitted, isDirty, formError: errors.root?.message };
+  return {
+    control,
+    submit,
+    reset,
+    isSubmitting,
+    isSubmitted,
+    isSubmitSuccessful,
+    isDirty,
+    formError: errors.root?.message,
+  };
 }

@@ -11,7 +11,9 @@ const replaceParameters = (template) => template.replace(/\$?\{[^}]+\}/g, '{}');
 function findApiCalls(directory) {
   return readdirSync(path.join(CLIENT_DIRECTORY, directory), { recursive: true })
     .filter((file) => file.endsWith('.js'))
-    .flatMap((file) => [...readFileSync(path.join(CLIENT_DIRECTORY, directory, file), 'utf8').matchAll(API_CALL)])
+    .flatMap((file) => [
+      ...readFileSync(path.join(CLIENT_DIRECTORY, directory, file), 'utf8').matchAll(API_CALL),
+    ])
     .map(([, method, , template = '(not a literal path)']) => `${method} ${replaceParameters(template)}`);
 }
 

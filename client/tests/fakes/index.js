@@ -30,6 +30,7 @@ export function createFakeAdapters() {
     ble: createFakeBle(),
     clock: createFakeClock(),
     codec: createFakeCodec(),
+    deepLinks: { getUrl: (path) => `pushtalkwalkie://${path}` },
     haptics: createFakeHaptics(),
     hardwareKeys: createFakeHardwareKeys(),
     http: createFakeHttp(),

@@ -19,6 +19,17 @@ test('saves a trimmed name and an upper-cased callsign', async () => {
   expect(http.getRequests('PUT /me')[0].body).toEqual({ displayName: 'مايا', callsign: 'VAN7' });
 });
 
+test('asks before an edited profile is discarded', async () => {
+  await renderApp({ url: '/account' });
+  await pressButton(/Profile/);
+  await typeInto('Display name', 'Maya O');
+
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  expect(screen).toHavePathname('/account');
+});
+
 test('offers to remove a photo once it is uploaded', async () => {
   const userWithPhoto = buildUser({ photoUrl: '/users/u_maya/photo' });
   const { http } = await renderApp({ url: '/profile' });

@@ -24,7 +24,10 @@ describe('members', () => {
   });
 
   test('search ignores case and accents', async () => {
-    await renderApp({ url: '/members', members: [buildMember(), buildMember({ userId: 'u_z', displayName: 'Zoë' })] });
+    await renderApp({
+      url: '/members',
+      members: [buildMember(), buildMember({ userId: 'u_z', displayName: 'Zoë' })],
+    });
 
     await typeInto('Search by name or callsign', 'ZOE');
 
@@ -78,7 +81,11 @@ describe('invites', () => {
 
     expect(await screen.findByText('ABCD-2345')).toBeVisible();
     expect(screen.getByLabelText('QR code of the invite link')).toBeVisible();
-    expect(http.getRequests('POST /invites')[0].body).toEqual({ orgId: ORG_ID, role: 'member', usesLeft: 40 });
+    expect(http.getRequests('POST /invites')[0].body).toEqual({
+      orgId: ORG_ID,
+      role: 'member',
+      usesLeft: 40,
+    });
   });
 
   test('an emailed invite has one use', async () => {
@@ -96,7 +103,9 @@ describe('invites', () => {
 
     await pressButton('Share invite');
 
-    expect(adapters.sharing.shareText).toHaveBeenCalledWith(expect.stringMatching(/invite\/ABCD2345\n.*ABCD-2345/));
+    expect(adapters.sharing.shareText).toHaveBeenCalledWith(
+      expect.stringMatching(/invite\/ABCD2345\n.*ABCD-2345/),
+    );
   });
 
   test('a revoked invite leaves the list', async () => {

@@ -33,7 +33,9 @@ test('switching organisation shows its channels and turns sharing off', async ()
     settings: { sharingOn: true },
     routes: {
       'GET /orgs': { items: [buildOrganisation(), RIDERS] },
-      'GET /orgs/org_riders/channels': { items: [buildChannel({ id: 'ch_ride', orgId: RIDERS.id, name: 'Ride' })] },
+      'GET /orgs/org_riders/channels': {
+        items: [buildChannel({ id: 'ch_ride', orgId: RIDERS.id, name: 'Ride' })],
+      },
     },
   });
   await pressButton('Harbour Couriers, switch organisation');
@@ -46,7 +48,10 @@ test('switching organisation shows its channels and turns sharing off', async ()
 
 test('leaving returns to the organisation list', async () => {
   const route = `DELETE /orgs/${ORG_ID}/members/${USER_ID}`;
-  const { http } = await renderApp({ url: '/organisation', organisation: buildOrganisation({ role: 'member' }) });
+  const { http } = await renderApp({
+    url: '/organisation',
+    organisation: buildOrganisation({ role: 'member' }),
+  });
   await pressButton(/Leave organisation/);
   http.setRoutes({ [route]: null, 'GET /orgs': { items: [] } });
 
@@ -89,7 +94,10 @@ test('a removed member is taken to the organisation list', async () => {
   };
 
   await renderApp({
-    routes: { 'GET /orgs': () => ({ items: [...organisations] }), 'GET /orgs/:orgId/channels': refuseRemovedMember },
+    routes: {
+      'GET /orgs': () => ({ items: [...organisations] }),
+      'GET /orgs/:orgId/channels': refuseRemovedMember,
+    },
   });
 
   expect(await screen.findByText('Find your team')).toBeVisible();

@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 
 import { refuse } from '../fakes/http';
 import { TOKEN } from '../helpers/create-test-runtime';
@@ -45,7 +46,10 @@ test('an emailed code typed with a space leads to the organisation list', async 
   await signInByEmail('123 456');
 
   expect(await screen.findByText('Organisations')).toBeVisible();
-  expect(http.getRequests('POST /auth/email')[0].body).toMatchObject({ email: 'maya@example.com', code: '123456' });
+  expect(http.getRequests('POST /auth/email')[0].body).toMatchObject({
+    email: 'maya@example.com',
+    code: '123456',
+  });
 });
 
 test('a wrong code gets a message', async () => {
@@ -70,6 +74,20 @@ test("a provider's deep link is exchanged once, with the verifier of its challen
   expect(http.getRequests('POST /auth/google').map(({ body }) => body)).toEqual([
     { code: 'one-time-code', codeVerifier: 'verifier', language: 'en' },
   ]);
+});
+
+test('a callback that arrives both as a deep link and as the browser result is exchanged once', async () => {
+  const { adapters, http } = await renderSignedOut();
+  adapters.signInBrowser.open.mockImplementation(async () => {
+    router.navigate('/sign-in-callback?code=one-time-code');
+    return { code: 'one-time-code' };
+  });
+
+  await pressButton('Continue with Google');
+
+  expect(await screen.findByText('Organisations')).toBeVisible();
+  expect(http.getRequests('POST /auth/google')).toHaveLength(1);
+  expect(router.canGoBack()).toBe(false);
 });
 
 test('a callback for a sign-in that this device did not start is refused', async () => {
@@ -102,6 +120,19 @@ test('an invite link survives sign-in and profile set-up', async () => {
 
   expect(await screen.findByText('Yard')).toBeVisible();
   expect(http.getRequests('POST /orgs/join')[0].body).toEqual({ code: 'ABCD2345' });
+});
+
+test('an invite link that arrives while the app is open keeps the channels one step back', async () => {
+  await renderApp({ routes: { 'GET /invites/:code': { organisationName: 'Sunday Riders' } } });
+  await screen.findByText('Yard');
+
+  await act(async () => router.navigate('/invite/ABCD2345'));
+  await screen.findByText('Join Sunday Riders?');
+  await pressButton('Cancel');
+  await pressButton('Back');
+
+  expect(await screen.findByText('Yard')).toBeVisible();
+  expect(router.canGoBack()).toBe(false);
 });
 
 test('requests go to the server address that the user enters', async () => {

@@ -7,6 +7,7 @@ import { createNameRule } from '~/api/field-rules';
 import constraints from '~/api/generated/constraints.json';
 import { useOrganisation } from '~/api/organisations';
 import { Button } from '~/components/button';
+import { DiscardGuard } from '~/components/discard-guard';
 import { FormError } from '~/components/form-error';
 import { FormInput } from '~/components/form-input';
 import { FormSwitchRow } from '~/components/form-switch-row';
@@ -62,6 +63,7 @@ export default function NewChannelScreen() {
         onPress={form.submit}
         className="mt-2"
       />
+      <DiscardGuard form={form} />
     </Screen>
   );
 }

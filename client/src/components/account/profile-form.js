@@ -4,6 +4,7 @@ import { createCallsignRule, createNameRule } from '~/api/field-rules';
 import constraints from '~/api/generated/constraints.json';
 import { useUpdateProfile } from '~/api/me';
 import { Button } from '~/components/button';
+import { DiscardGuard } from '~/components/discard-guard';
 import { FormError } from '~/components/form-error';
 import { FormInput } from '~/components/form-input';
 import { useApiForm } from '~/hooks/use-api-form';
@@ -45,6 +46,7 @@ export function ProfileForm({ user, submitLabel, onSaved }) {
       />
       <FormError message={form.formError} />
       <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submit} className="mt-2" />
+      {user.displayName === null ? null : <DiscardGuard form={form} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { useChannels } from '~/api/channels';
 import { useOrganisation } from '~/api/organisations';
+import { Banner } from '~/components/banner';
 import { EmptyState } from '~/components/empty-state';
 import { Header } from '~/components/header';
 import { IconButton } from '~/components/icon-button';
@@ -56,6 +57,9 @@ export function ChannelsPane() {
         {(channels) => (
           <RowList
             data={channels}
+            ListFooterComponent={
+              selectedChannelId ? null : <Banner tone="accent" message={t('channels.noSelection')} />
+            }
             keyExtractor={({ id }) => id}
             renderRow={(channel) => (
               <ChannelRow

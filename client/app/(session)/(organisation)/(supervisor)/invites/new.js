@@ -10,6 +10,7 @@ import { useOrganisation } from '~/api/organisations';
 import { RoleRow } from '~/components/admin/role-row';
 import { Button } from '~/components/button';
 import { Card } from '~/components/card';
+import { DiscardGuard } from '~/components/discard-guard';
 import { FormError } from '~/components/form-error';
 import { FormInput } from '~/components/form-input';
 import { Header } from '~/components/header';
@@ -95,6 +96,7 @@ export default function NewInviteScreen() {
         onPress={form.submit}
         className="mt-2"
       />
+      <DiscardGuard form={form} />
     </Screen>
   );
 }
