@@ -40,11 +40,11 @@ export function createMicrophone() {
   }
 
   async function start(onSamples) {
-    await loadWorklet();
     const context = getAudioContext();
     const stream = await navigator.mediaDevices.getUserMedia(CONSTRAINTS);
     try {
       context.resume();
+      await loadWorklet();
       const source = context.createMediaStreamSource(stream);
       const options = { numberOfOutputs: 0, channelCount: 1, channelCountMode: 'explicit' };
       const node = new AudioWorkletNode(context, 'capture', options);

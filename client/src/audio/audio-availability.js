@@ -31,6 +31,14 @@ export function createAudioAvailability({ microphone, playback, codec, audioSess
     return loadCodec();
   }
 
+  const canCapture = () => codecStatus === 'loaded' && state.get().microphonePermission === 'granted';
+
+  /** Asks for what `canCapture` lacks, and resolves to its new value. */
+  async function prepareCapture() {
+    await Promise.all([loadCodec(), state.get().microphonePermission === 'granted' || requestPermission()]);
+    return canCapture();
+  }
+
   function canPlay() {
     const { isAudioBlocked, isInterrupted } = state.get();
     return codecStatus === 'loaded' && !isAudioBlocked && !isInterrupted;
@@ -40,5 +48,5 @@ export function createAudioAvailability({ microphone, playback, codec, audioSess
   playback.onBlockedChange(publishBlocked);
   audioSession.onInterruption((isInterrupted) => state.update({ isInterrupted }));
 
-  return { canPlay, loadCodec, unblock, refreshPermission, requestPermission };
+  return { canPlay, canCapture, prepareCapture, loadCodec, unblock, refreshPermission, requestPermission };
 }

@@ -1,20 +1,22 @@
+import { createSerialQueue } from '~/utils/serial-queue';
+
 import { createFramer } from './framer';
 
 /**
  * Turns the microphone into sessions of 20 ms frames. A session starts only after the previous one has
  * stopped, so no sample carries over.
- * @param {{microphone: import('./adapter-types').MicrophoneAdapter, codec: import('./adapter-types').CodecAdapter}} adapters
+ * @param {import('./adapter-types').MicrophoneAdapter} microphone
  */
-export function createCapture({ microphone, codec }) {
-  let lastOperation = Promise.resolve();
+export function createCapture(microphone) {
+  const enqueueTask = createSerialQueue();
 
   /**
-   * Starts a session. `onStart` fires with the first samples, when the codec has loaded too. `close`
-   * resolves after the last frame was delivered.
+   * Starts a session. `onStart` fires with the first samples. `close` resolves
+   * after the last frame was delivered.
    */
   function open({ onStart, onFrame, onError }) {
     const framer = createFramer(onFrame);
-    let isClosing = false;
+    let closing = null;
     let isMicrophoneOpen = false;
     let isClosed = false;
     let hasSamples = false;
@@ -29,8 +31,7 @@ export function createCapture({ microphone, codec }) {
     }
 
     async function startMicrophone() {
-      await codec.load();
-      if (isClosing) return;
+      if (closing) return;
       await microphone.start(handleSamples);
       isMicrophoneOpen = true;
     }
@@ -45,12 +46,11 @@ export function createCapture({ microphone, codec }) {
     }
 
     function close() {
-      if (!isClosing) lastOperation = lastOperation.then(stopMicrophone).catch(onError);
-      isClosing = true;
-      return lastOperation;
+      closing ??= enqueueTask(stopMicrophone).catch(onError);
+      return closing;
     }
 
-    lastOperation = lastOperation.then(startMicrophone).catch(onError);
+    enqueueTask(startMicrophone).catch(onError);
     return { close };
   }
 

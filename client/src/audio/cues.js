@@ -29,7 +29,8 @@ export function createCues({ playback, haptics, clock, state, getSettings }) {
   function startAlarm(name) {
     const timeout = createTimeout(clock);
     function repeatAlarm() {
-      playSamples(getTone(name));
+      // An open microphone would send the alarm to everyone on the channel.
+      if (state.get().transmit.phase === 'idle') playSamples(getTone(name));
       if (name !== 'ringback' && getSettings().hapticsOn) haptics.play('warning');
       timeout.start(repeatAlarm, ALARM_PERIODS_MS[name]);
     }

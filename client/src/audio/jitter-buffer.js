@@ -1,6 +1,7 @@
 import { createSilence, FRAME_MS, SAMPLES_PER_MS } from './audio-format';
 import { decodeOrConceal } from './packet-decoding';
 import { getRms } from './signal-level';
+import { removePitchPeriod } from './time-compression';
 
 /** Audio handed to the device survives a busy JavaScript thread, but can no longer be skipped. */
 const MAX_DEVICE_QUEUE_MS = 140;
@@ -10,9 +11,11 @@ const MAX_CONCEALED_FRAMES = 5;
 /** After a stall, the oldest packets beyond this delay are skipped. */
 const MAX_DELAY_MS = 300;
 const TRANSIT_WINDOW_LENGTH = 100;
-const ADJUSTMENT_INTERVAL_MESSAGES = 10;
+const ADJUSTMENT_INTERVAL_MESSAGES = 5;
 /** Smaller differences from the target are within the resolution of the audio clock. */
 const ADJUSTMENT_THRESHOLD_MS = 10;
+/** A smaller excess waits for a pause, where its removal cannot be heard. */
+const COMPRESSION_THRESHOLD_MS = 20;
 /** A frame this far below the recent peak is a pause, whatever the background noise. */
 const PAUSE_RMS_RATIO = 0.1;
 const PEAK_DECAY_PER_FRAME = 0.995;
@@ -20,7 +23,7 @@ const PEAK_DECAY_PER_FRAME = 0.995;
 /**
  * Schedules the packets of one stream. It has no timer: `push` follows the network and `pull` the audio
  * clock. `queuedMs` is always the unplayed audio in the output device. Delay grows by concealment and
- * shrinks by shortening pauses.
+ * shrinks by shortening pauses and voiced frames.
  * @param {{decoder: import('./adapter-types').OpusDecoder, estimator: object}} dependencies
  */
 export function createJitterBuffer({ decoder, estimator }) {
@@ -74,13 +77,14 @@ export function createJitterBuffer({ decoder, estimator }) {
     if (hasUnderrun) skipBacklog(queuedMs);
   }
 
-  function shortenPause(frame) {
+  function removeExcess(frame) {
     const rms = getRms(frame);
     peakRms = Math.max(rms, peakRms * PEAK_DECAY_PER_FRAME);
-    if (excessMs === 0 || rms > peakRms * PAUSE_RMS_RATIO) return frame;
-    const removedMs = Math.min(excessMs, FRAME_MS);
-    excessMs -= removedMs;
-    return frame.subarray(Math.round(removedMs * SAMPLES_PER_MS));
+    let samples = frame;
+    if (rms <= peakRms * PAUSE_RMS_RATIO) samples = frame.subarray(Math.round(excessMs * SAMPLES_PER_MS));
+    else if (excessMs >= COMPRESSION_THRESHOLD_MS) samples = removePitchPeriod(frame);
+    excessMs = Math.max(0, excessMs - (frame.length - samples.length) / SAMPLES_PER_MS);
+    return samples;
   }
 
   function concealUnderrun(queuedMs) {
@@ -104,7 +108,7 @@ export function createJitterBuffer({ decoder, estimator }) {
     }
     if (queuedMs >= MAX_DEVICE_QUEUE_MS && !isEnded) return null;
     while (pendingPackets.length > 0) {
-      const samples = shortenPause(decodeOrConceal(decoder, pendingPackets.shift()));
+      const samples = removeExcess(decodeOrConceal(decoder, pendingPackets.shift()));
       if (samples.length > 0) return samples;
     }
     return concealUnderrun(queuedMs);

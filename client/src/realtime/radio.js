@@ -51,7 +51,7 @@ export function createRadio(adapters, { random = Math.random } = {}) {
   const getProfile = () => (config.dataSaver ? STREAM_PROFILES.dataSaver : STREAM_PROFILES.standard);
   const availability = createAudioAvailability({ microphone, playback, codec, audioSession, state });
   const cues = createCues({ playback, haptics, clock, state, getSettings: () => config });
-  const capture = createCapture({ microphone, codec });
+  const capture = createCapture(microphone);
   const replyTarget = createReplyTarget({ clock, state });
   const receiver = createReceiver({
     player: createPlayer({ playback, codec, clock, onLevel: levels.emit }),
@@ -79,7 +79,7 @@ export function createRadio(adapters, { random = Math.random } = {}) {
     state,
     cues,
     getProfile,
-    requestPermission: availability.requestPermission,
+    availability,
     onLevel: levels.emit,
     onChannelKeyChange(channelKey) {
       transmitChannelKey = channelKey;
@@ -212,6 +212,9 @@ export function createRadio(adapters, { random = Math.random } = {}) {
 
   /** Records 3 s and plays them back. It rejects when the microphone cannot start. */
   async function startMicrophoneTest() {
+    if (!availability.canCapture() && !(await availability.prepareCapture())) {
+      throw new Error(`capture is unavailable with microphonePermission ${state.get().microphonePermission}`);
+    }
     transmitter.abort();
     microphoneTest?.stop();
     microphoneTest = recordMicrophoneTest({

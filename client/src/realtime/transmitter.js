@@ -26,7 +26,7 @@ const TIME_LIMIT_WARNING_MS = 5000;
  */
 export function createTransmitter(dependencies) {
   const { capture, codec, clock, connection, state, cues } = dependencies;
-  const { getProfile, requestPermission, onChannelKeyChange, onLevel } = dependencies;
+  const { availability, getProfile, onChannelKeyChange, onLevel } = dependencies;
   const requestTimeout = createTimeout(clock);
   const noticeTimeout = createTimeout(clock);
   let lastId = 0;
@@ -148,8 +148,8 @@ export function createTransmitter(dependencies) {
     }, FLOOR_REQUEST_TIMEOUT_MS);
   }
 
-  function handlePermission(permission) {
-    if (permission === 'granted') requestFloor();
+  function handlePreparation(canCapture) {
+    if (canCapture) requestFloor();
     else endAttempt({ reason: 'microphoneFailed' });
   }
 
@@ -167,10 +167,11 @@ export function createTransmitter(dependencies) {
       isDrained: false,
       hasWarned: false,
     };
+    if (availability.canCapture()) requestFloor();
+    else availability.prepareCapture().then(bindToAttempt(handlePreparation));
+    // Published last, so that the render it causes does not delay the microphone or the request.
     noticeTimeout.cancel();
     state.update({ notice: null });
-    if (state.get().microphonePermission === 'granted') requestFloor();
-    else requestPermission().then(bindToAttempt(handlePermission));
     publishState();
   }
 

@@ -98,6 +98,13 @@ test('plays all of a 600 ms backlog from before the grant, and catches up in the
   expect(played.at(-1).latencyMs).toBeLessThan(60);
 });
 
+test('removes a 200 ms backlog within 2 s of voiced speech, without skipping a frame', () => {
+  const { played } = simulateStream(buildDelays(110, (seq) => (seq === 0 ? 200 : 0)));
+
+  expect(played).toHaveLength(110);
+  expect(played.at(-1).latencyMs).toBeLessThan(60);
+});
+
 test('conceals the frames that the server dropped', () => {
   const { player, playback } = createTestPlayer();
 

@@ -232,6 +232,15 @@ test('an alarm repeats until it is stopped, even with tones off', async () => {
   expect(device.getToneNames()).toEqual(['sos', 'sos', 'sos']);
 });
 
+test('an alarm is silent while the microphone is open', async () => {
+  const device = await createTestRadio({ tonesOn: false });
+  await device.startTransmission();
+
+  device.radio.startAlarm('sos');
+
+  expect(device.getToneNames()).toEqual([]);
+});
+
 test('the microphone test plays the recording back and sends nothing', async () => {
   const device = await createTestRadio();
   const result = device.radio.startMicrophoneTest();
