@@ -52,8 +52,11 @@ export function createLocation() {
       await stopUpdates();
       let watchedPosition = null;
       // A watch is silent while the position is unchanged, so the position is confirmed at each interval.
-      const reportPosition = () =>
-        watchedPosition && handleLocations([{ coords: watchedPosition.coords, timestamp: Date.now() }]);
+      // Browsers pause the watch of a hidden page, so its silence confirms nothing.
+      function reportPosition() {
+        if (!watchedPosition || document.hidden) return;
+        handleLocations([{ coords: watchedPosition.coords, timestamp: Date.now() }]);
+      }
       let hasReported = false;
       watchId = navigator.geolocation.watchPosition(
         (position) => {

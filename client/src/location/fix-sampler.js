@@ -52,16 +52,17 @@ export function createFixSampler() {
     /** Returns those of `fixes` (oldest first, not empty) that are due. */
     sampleFixes(fixes, { intervalMs, nowMs }) {
       const skewMs = measureClockSkewMs(fixes.at(-1), nowMs);
-      const samples = [];
-      for (const fix of fixes) {
-        const recordedAtMs = fix.recordedAtMs + skewMs;
-        // The absolute value keeps sampling alive after the clock is set back.
-        const elapsedMs = lastSample ? Math.abs(recordedAtMs - lastSample.recordedAtMs) : Infinity;
-        if (elapsedMs < intervalMs * INTERVAL_TOLERANCE) continue;
-        lastSample = addDerivedMotion({ ...fix, recordedAtMs }, lastSample);
-        samples.push(lastSample);
+      // The absolute value keeps sampling alive after the clock is set back.
+      const isApart = (fix, other) =>
+        !other || Math.abs(fix.recordedAtMs - other.recordedAtMs) >= intervalMs * INTERVAL_TOLERANCE;
+      // Walking back from the newest fix keeps the marker current when the platform delivers in batches.
+      const dueFixes = [];
+      for (const fix of [...fixes].reverse()) {
+        const correctedFix = { ...fix, recordedAtMs: fix.recordedAtMs + skewMs };
+        if (isApart(correctedFix, lastSample) && isApart(correctedFix, dueFixes[0]))
+          dueFixes.unshift(correctedFix);
       }
-      return samples;
+      return dueFixes.map((fix) => (lastSample = addDerivedMotion(fix, lastSample)));
     },
   };
 }

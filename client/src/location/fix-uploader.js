@@ -4,7 +4,7 @@ export const ACKNOWLEDGEMENT_TIMEOUT_MS = 4000;
 export const UPLOAD_RETRY_DELAY_MS = 15_000;
 const MAX_SOCKET_FIX_COUNT = 2;
 
-/** The membership is gone, or the server will never accept this batch. */
+/** The server will never accept this batch. */
 const PERMANENT_FAILURE_STATUSES = new Set([400, 403, 404, 413, 422]);
 
 const toIsoString = (timeMs) => new Date(timeMs).toISOString();
@@ -23,7 +23,7 @@ function createBatch({ fixes, stoppedAtMs }, nowMs) {
  * A segment travels over the open socket, or over HTTP when no acknowledgement comes; the server ignores
  * duplicates.
  */
-export function createFixUploader({ queue, api, radio, session, clock, getConnectedOrgId }) {
+export function createFixUploader({ queue, api, radio, session, clock, getConnectedOrgId, onMembershipEnd }) {
   let runningUpload = null;
   const retryTimeout = createTimeout(clock);
   let lastRequestNumber = 0;
@@ -51,7 +51,8 @@ export function createFixUploader({ queue, api, radio, session, clock, getConnec
     try {
       await api.post(`/orgs/${orgId}/locations`, createBatch(segment, clock.now()));
     } catch (error) {
-      if (!PERMANENT_FAILURE_STATUSES.has(error.status)) throw error;
+      if (error.code === 'not_a_member') await onMembershipEnd(orgId);
+      else if (!PERMANENT_FAILURE_STATUSES.has(error.status)) throw error;
     }
   }
 

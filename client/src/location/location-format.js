@@ -106,7 +106,11 @@ export function createLocationFormat({ t, language, isImperial }) {
     if (entry.isSos) return joinParts(t('map.status.sos'), age);
     if (entry.isStale) return joinParts(t('map.status.stale'), age, formatStaleReason(entry));
     if (entry.isSharingOff) return joinParts(t('map.status.sharingOff'), age);
-    return joinParts(formatMotion(entry), age, entry.isLowAccuracy && t('map.status.lowAccuracy'));
+    return joinParts(
+      formatMotion(entry) ?? t('map.status.sharing'),
+      age,
+      entry.isLowAccuracy && t('map.status.lowAccuracy'),
+    );
   }
 
   return {

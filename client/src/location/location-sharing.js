@@ -60,11 +60,24 @@ export function startLocationSharing({ adapters, api, i18n, radio, ready, sessio
   }
 
   const getOwner = ({ userId, orgId }) => ({ userId, orgId });
+  const turnOff = () => store.dispatch(updateSettings({ sharingOn: false }));
 
   async function initialise() {
     const [queue] = await Promise.all([openFixQueue({ storage, reportError }), ready]);
     const getConnectedOrgId = () => store.getState().settings.selectedOrgId;
-    const uploadQueuedFixes = createFixUploader({ queue, api, radio, session, clock, getConnectedOrgId });
+    const uploadQueuedFixes = createFixUploader({
+      queue,
+      api,
+      radio,
+      session,
+      clock,
+      getConnectedOrgId,
+      // In a background launch this refusal may be the only sign of a removal.
+      onMembershipEnd(orgId) {
+        if (target?.orgId === orgId) turnOff();
+        return queue.removeSegments((segment) => segment.orgId === orgId);
+      },
+    });
 
     function followTarget() {
       const [previous, next] = [target, getTarget()];
@@ -133,7 +146,7 @@ export function startLocationSharing({ adapters, api, i18n, radio, ready, sessio
       store.dispatch(updateSettings({ sharingOn: true }));
       if (!isAccessUsable(await location.getAccess())) await requestAccess();
     },
-    turnOff: () => store.dispatch(updateSettings({ sharingOn: false })),
+    turnOff,
     /** Reads the permission again and restarts the platform's updates. */
     restart: () => tracker.reconcile({ isRestart: true }),
     /** Resolves at once to the device's cached fix or null, also while sharing is off. Sends nothing. */

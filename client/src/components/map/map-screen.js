@@ -1,3 +1,4 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,11 +25,15 @@ import { useTrail } from '~/hooks/use-trail';
 
 const TOOLBAR_HEIGHT = 60;
 
+/** The selection is a route parameter, so that other screens can link to a member. */
+const setSelectedUserId = (userId) => router.setParams({ userId: userId ?? undefined });
+
 /** The Map tab: the organisation's members on a map or as a list, and the user's own sharing. */
 export function MapScreen() {
   const { t } = useTranslation();
   const organisation = useOrganisation();
   const ownUserId = useSession().userId;
+  const selectedUserId = useLocalSearchParams().userId;
   const isWide = useIsWide();
   const isScreenReaderOn = useIsScreenReaderOn();
   const topInset = useSafeAreaInsets().top + PAGE_PADDING;
@@ -36,7 +41,6 @@ export function MapScreen() {
   const mapRef = useRef(null);
   const [toolbarHeight, setToolbarHeight] = useState(TOOLBAR_HEIGHT);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const [selectedUserId, setSelectedUserId] = useState(null);
   const [isListChosen, setIsListChosen] = useState(null);
   const [isConsentOpen, setIsConsentOpen] = useState(false);
 
@@ -63,7 +67,7 @@ export function MapScreen() {
   }
 
   return (
-    <View className="flex-1 bg-page">
+    <View className={`flex-1 bg-page ${isWide ? 'my-3 me-3 overflow-hidden rounded-[20px]' : ''}`}>
       <MapCanvas
         ref={mapRef}
         entries={entries}

@@ -1,4 +1,12 @@
-import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { ClusterMarker } from '~/components/map/cluster-marker';
@@ -7,7 +15,7 @@ import { MemberMarker } from '~/components/map/member-marker';
 import { useRuntime } from '~/contexts/runtime-context';
 import { useTheme } from '~/contexts/theme-context';
 import { useSession } from '~/hooks/use-session';
-import { STREET_ZOOM, getFittingCamera } from '~/location/camera';
+import { STREET_ZOOM, getCameraOffset, getFittingCamera } from '~/location/camera';
 import { clusterEntries } from '~/location/clustering';
 
 /** Half a capsule, so that a fitted marker is whole. */
@@ -36,14 +44,14 @@ export function MemberMap({
   const isAnimated = !useReducedMotion();
   const mapRef = useRef(null);
 
-  const getCamera = (positions, { maxZoom, bottomInset = insets.bottom } = {}) =>
+  const getCamera = (positions, maxZoom) =>
     getFittingCamera(positions, {
       size,
       maxZoom,
       padding: {
         horizontal: MARKER_PADDING.horizontal,
         top: insets.top + MARKER_PADDING.vertical,
-        bottom: bottomInset + MARKER_PADDING.vertical,
+        bottom: insets.bottom + MARKER_PADDING.vertical,
       },
     });
 
@@ -55,7 +63,10 @@ export function MemberMap({
     return clusterEntries(entries, { camera, size, isPinned });
   }, [entries, camera, size, selectedUserId]);
 
+  const hasFittedRef = useRef(entries.length > 0);
+
   function moveCamera(nextCamera) {
+    hasFittedRef.current = true;
     mapRef.current.moveCamera(nextCamera);
     setCamera(nextCamera);
   }
@@ -63,24 +74,41 @@ export function MemberMap({
   function expandCluster(clusterId) {
     const members = clusters.find(({ id }) => id === clusterId).entries;
     if (camera.zoom >= MAX_CLUSTER_ZOOM - 0.5) setClusterUserIds(members.map((entry) => entry.userId));
-    else moveCamera(getCamera(getPositions(members), { maxZoom: MAX_CLUSTER_ZOOM }));
+    else moveCamera(getCamera(getPositions(members), MAX_CLUSTER_ZOOM));
   }
 
   // Markers get a handler that never changes, so that one fix does not render the others.
   const expandClusterRef = useRef(null);
   const handleClusterPress = useCallback((clusterId) => expandClusterRef.current(clusterId), []);
-  const hasFittedRef = useRef(entries.length > 0);
   useEffect(() => {
     expandClusterRef.current = expandCluster;
-    if (hasFittedRef.current || entries.length === 0) return;
-    hasFittedRef.current = true;
-    moveCamera(getCamera(getPositions(entries)));
   });
 
+  const hasEntries = entries.length > 0;
+  const fitFirstEntries = useEffectEvent(
+    () => hasFittedRef.current || moveCamera(getCamera(getPositions(entries))),
+  );
+  useEffect(() => {
+    if (hasEntries) fitFirstEntries();
+  }, [hasEntries]);
+
+  // The selected marker must not end up under the sheet that it opens.
+  const revealSelection = useEffectEvent(() => {
+    const fix = entries.find((entry) => entry.userId === selectedUserId)?.fix;
+    if (!fix) return;
+    const { x, y } = getCameraOffset(camera, fix);
+    const top = size.height / 2 + y - MARKER_PADDING.vertical;
+    const bottom = size.height / 2 - y - MARKER_PADDING.vertical;
+    const isVisible = Math.abs(x) < size.width / 2 && top >= insets.top && bottom >= insets.bottom;
+    if (!isVisible) moveCamera(getCamera([fix], camera.zoom));
+  });
+  useEffect(() => {
+    revealSelection();
+  }, [selectedUserId, insets.bottom]);
+
   useImperativeHandle(ref, () => ({
-    fitPositions: (positions, options) => moveCamera(getCamera(positions, options)),
-    centerPosition: (position, options) =>
-      moveCamera(getCamera([position], { maxZoom: Math.max(camera.zoom, STREET_ZOOM), ...options })),
+    fitPositions: (positions) => moveCamera(getCamera(positions)),
+    centerPosition: (position) => moveCamera(getCamera([position], Math.max(camera.zoom, STREET_ZOOM))),
   }));
 
   return (

@@ -39,7 +39,7 @@ export function MemberStats({ entry, origin }) {
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {stats.map(({ key, value, label, isWarning }) => (
-        <View key={key} accessible className="min-w-[64px] grow items-center rounded-xl bg-page px-1.5 py-2">
+        <View key={key} accessible className="min-w-[52px] grow items-center rounded-xl bg-page px-1 py-2">
           <Text variant="label" tone={isWarning ? 'warning' : 'default'}>
             {value}
           </Text>
