@@ -31,7 +31,7 @@ beforeEach(() => {
 });
 
 function renderMapView(props) {
-  render(<MapView initialCamera={CAMERA} scheme="light" bottomInset={0} isInteractive {...props} />);
+  render(<MapView initialCamera={CAMERA} scheme="light" attributionInset={0} isInteractive {...props} />);
   return screen.getByTestId('GoogleMap');
 }
 
@@ -51,11 +51,13 @@ test('the map is a Google map at the initial camera, in the dark style', () => {
   expect(props.customMapStyle[0].stylers).toEqual([{ color: MAP_COLORS.dark.land }]);
 });
 
-test('moveCamera animates the camera', () => {
+test('moveCamera animates the camera once the map is ready', () => {
   const ref = createRef();
-  renderMapView({ ref });
+  const map = renderMapView({ ref });
 
-  ref.current.moveCamera({ lat: 1, lng: 2, zoom: 16 });
+  act(() => ref.current.moveCamera({ lat: 1, lng: 2, zoom: 16 }));
+  expect(mockCommands.animateCamera).not.toHaveBeenCalled();
+  fireEvent(map, 'mapReady');
 
   expect(mockCommands.animateCamera.mock.lastCall[0]).toMatchObject({
     center: { latitude: 1, longitude: 2 },

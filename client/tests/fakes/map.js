@@ -6,7 +6,12 @@ export function createFakeMap({ isConfigured = true } = {}) {
   const renderedLabels = [];
 
   function MapView({ ref, ...props }) {
-    useImperativeHandle(ref, () => ({ moveCamera: (camera) => cameras.push(camera) }));
+    useImperativeHandle(ref, () => ({
+      moveCamera(camera) {
+        cameras.push(camera);
+        props.onCameraChange(camera);
+      },
+    }));
     return createElement('MapView', { testID: 'map-view', ...props });
   }
 

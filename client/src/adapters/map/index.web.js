@@ -1,6 +1,6 @@
-import { WebMapView } from './web-map-view';
-import { WebMarker } from './web-marker';
-import { WebCircle, WebPolyline } from './web-shapes';
+import { WebMapView } from './map-view.web';
+import { WebMarker } from './marker.web';
+import { WebCircle, WebPolyline } from './shapes.web';
 
 /** @returns {import('./types').MapAdapter} */
 export function createMap() {

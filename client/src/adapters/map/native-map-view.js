@@ -1,4 +1,4 @@
-import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 
@@ -19,7 +19,7 @@ export function NativeMapView({
   ref,
   initialCamera,
   scheme,
-  bottomInset,
+  attributionInset,
   isInteractive,
   onCameraChange,
   onTilesLoaded,
@@ -28,15 +28,18 @@ export function NativeMapView({
 }) {
   const mapRef = useRef(null);
   const [isReady, setIsReady] = useState(false);
+  const [requestedCamera, setRequestedCamera] = useState(null);
   const mapStyle = useMemo(() => createMapStyle(scheme), [scheme]);
   // The bottom padding keeps Google's logo visible, as its terms require. Equal top padding keeps the camera's
   // position at the centre of the view. Android has no map to pad before it is ready.
-  const inset = isReady ? bottomInset : 0;
+  const inset = isReady ? attributionInset : 0;
 
-  useImperativeHandle(ref, () => ({
-    moveCamera: (camera) =>
-      mapRef.current.animateCamera(toNativeCamera(camera), { duration: CAMERA_ANIMATION_MS }),
-  }));
+  // The native view drops commands until it is ready, so a move waits in state.
+  useImperativeHandle(ref, () => ({ moveCamera: setRequestedCamera }));
+  useEffect(() => {
+    if (!isReady || !requestedCamera) return;
+    mapRef.current.animateCamera(toNativeCamera(requestedCamera), { duration: CAMERA_ANIMATION_MS });
+  }, [isReady, requestedCamera]);
 
   async function reportCamera() {
     const { center, zoom } = await mapRef.current.getCamera();

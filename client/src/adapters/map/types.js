@@ -2,7 +2,7 @@
  * @typedef {object} MapAdapter
  * @property {boolean} isConfigured False without an API key; the components must not be rendered then.
  * @property {Function} MapView Props: `ref` (`{moveCamera(camera)}`), `initialCamera`, `scheme`,
- *   `bottomInset`, `isInteractive`, `onCameraChange(camera)` when movement ends, `onTilesLoaded()`,
+ *   `attributionInset`, `isInteractive`, `onCameraChange(camera)` when movement ends, `onTilesLoaded()`,
  *   `onError()`, `onPress()`, `children`. A camera's position is the centre of the whole view.
  * @property {Function} Marker Props: `lat`, `lng`, `zIndex`, `label`, `appearanceKey` (changes whenever
  *   `children` look different), `isAnimated`, `onPress()`, `children` (centred on the position).

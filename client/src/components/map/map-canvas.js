@@ -9,12 +9,14 @@ const ignoreSelection = () => {};
 
 /**
  * Fills its parent with a map of those `entries` that have a fix, and fits them when they first appear.
- * `tiles` comes from `useMapTiles`. `insets` is the height that overlays cover. `onSelect(userId | null)` must
+ * `tiles` comes from `useMapTiles`. `insets` is the height that overlays cover, and
+ * `attributionInset` the part of it that Google's logo must stay above. `onSelect(userId | null)` must
  * keep its identity. `ref` offers `fitPositions(positions)` and `centerPosition(position)`.
  */
 export function MapCanvas({
   entries,
   insets = NO_INSETS,
+  attributionInset = 0,
   isInteractive = true,
   isCovered = false,
   onSelect = ignoreSelection,
@@ -40,6 +42,7 @@ export function MapCanvas({
           size={size}
           entries={locatedEntries}
           insets={insets}
+          attributionInset={attributionInset}
           isInteractive={isInteractive}
           onSelect={onSelect}
           {...props}

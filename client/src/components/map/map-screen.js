@@ -58,12 +58,14 @@ export function MapScreen() {
   };
   const requestConsent = () => setIsConsentOpen(true);
 
-  function showOnMap(moveCamera) {
-    if (!tiles.isAvailable) return undefined;
-    return () => {
-      setIsListChosen(false);
-      moveCamera(mapRef.current);
-    };
+  function centerSelection() {
+    setIsListChosen(false);
+    mapRef.current.centerPosition(selectedEntry.fix);
+  }
+
+  function showTrail() {
+    setIsListChosen(false);
+    mapRef.current.fitPositions(trail.positions);
   }
 
   return (
@@ -75,6 +77,7 @@ export function MapScreen() {
         trail={trail.positions}
         insets={insets}
         tiles={tiles}
+        attributionInset={bottomInset - PAGE_PADDING}
         isCovered={isListShown}
         onSelect={setSelectedUserId}
       />
@@ -127,8 +130,8 @@ export function MapScreen() {
               entry={selectedEntry}
               origin={selectedUserId === ownUserId ? null : origin}
               trail={trail}
-              onCenter={showOnMap((map) => map.centerPosition(selectedEntry.fix))}
-              onShowTrail={showOnMap((map) => map.fitPositions(trail.positions))}
+              onCenter={tiles.isAvailable ? centerSelection : undefined}
+              onShowTrail={tiles.isAvailable ? showTrail : undefined}
               onClose={() => setSelectedUserId(null)}
             />
           </View>

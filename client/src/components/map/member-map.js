@@ -34,6 +34,7 @@ export function MemberMap({
   selectedUserId,
   trail,
   insets,
+  attributionInset,
   tiles,
   isInteractive,
   onSelect,
@@ -68,7 +69,6 @@ export function MemberMap({
   function moveCamera(nextCamera) {
     hasFittedRef.current = true;
     mapRef.current.moveCamera(nextCamera);
-    setCamera(nextCamera);
   }
 
   function expandCluster(clusterId) {
@@ -117,7 +117,7 @@ export function MemberMap({
         ref={mapRef}
         initialCamera={initialCamera}
         scheme={scheme}
-        bottomInset={insets.bottom}
+        attributionInset={attributionInset}
         isInteractive={isInteractive}
         onCameraChange={setCamera}
         onTilesLoaded={tiles.onLoaded}

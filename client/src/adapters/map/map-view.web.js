@@ -1,7 +1,7 @@
 import { APIProvider, ColorScheme, Map as GoogleMap } from '@vis.gl/react-google-maps';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 
-import { MAX_ZOOM, MIN_ZOOM } from '~/location/camera';
+import { MAX_ZOOM, MIN_ZOOM, panCamera } from '~/location/camera';
 
 const errorListeners = new Set();
 
@@ -19,6 +19,7 @@ export function WebMapView({
   mapId,
   initialCamera,
   scheme,
+  attributionInset,
   isInteractive,
   onCameraChange,
   onTilesLoaded,
@@ -26,23 +27,27 @@ export function WebMapView({
   onPress,
   children,
 }) {
+  // The map has no padding option, so it ends above the bars that would cover Google's logo. That puts its
+  // centre above the centre of the whole view.
+  const toMapCamera = (viewCamera) => panCamera(viewCamera, { x: 0, y: -attributionInset / 2 });
+  const toViewCamera = (mapCamera) => panCamera(mapCamera, { x: 0, y: attributionInset / 2 });
   // The camera is a controlled prop, so a move made before the script has loaded is not lost.
-  const [camera, setCamera] = useState(initialCamera);
-  const cameraRef = useRef(initialCamera);
+  const [camera, setCamera] = useState(() => toMapCamera(initialCamera));
+  const cameraRef = useRef(camera);
 
-  function moveCamera(nextCamera) {
-    cameraRef.current = nextCamera;
-    setCamera(nextCamera);
+  function storeCamera(mapCamera) {
+    cameraRef.current = mapCamera;
+    setCamera(mapCamera);
   }
 
-  useImperativeHandle(ref, () => ({ moveCamera }));
+  useImperativeHandle(ref, () => ({ moveCamera: (viewCamera) => storeCamera(toMapCamera(viewCamera)) }));
   useEffect(() => subscribeToAuthFailure(onError), [onError]);
 
   return (
     <APIProvider apiKey={apiKey} onError={onError}>
       <GoogleMap
         mapId={mapId}
-        style={{ position: 'absolute', inset: 0 }}
+        style={{ position: 'absolute', top: 0, height: `calc(100% - ${attributionInset}px)` }}
         center={{ lat: camera.lat, lng: camera.lng }}
         zoom={camera.zoom}
         minZoom={MIN_ZOOM}
@@ -52,8 +57,8 @@ export function WebMapView({
         gestureHandling={isInteractive ? 'greedy' : 'none'}
         disableDefaultUI
         clickableIcons={false}
-        onCameraChanged={({ detail }) => moveCamera({ ...detail.center, zoom: detail.zoom })}
-        onIdle={() => onCameraChange(cameraRef.current)}
+        onCameraChanged={({ detail }) => storeCamera({ ...detail.center, zoom: detail.zoom })}
+        onIdle={() => onCameraChange(toViewCamera(cameraRef.current))}
         onTilesLoaded={onTilesLoaded}
         onClick={onPress}
       >
