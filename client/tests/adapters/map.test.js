@@ -5,22 +5,9 @@ import { Platform } from 'react-native';
 import { createMap } from '~/adapters/map';
 import { MAP_COLORS } from '~/constants/map-style';
 
-const mockCommands = { animateCamera: jest.fn(), getCamera: jest.fn(), animateMarkerToCoordinate: jest.fn() };
+import { commands } from '../fakes/react-native-maps';
 
-jest.mock('react-native-maps', () => {
-  const { createElement, useImperativeHandle } = require('react');
-  const createHost = (name) =>
-    function Host({ ref, ...props }) {
-      useImperativeHandle(ref, () => mockCommands);
-      return createElement(name, { testID: name, ...props });
-    };
-  return {
-    __esModule: true,
-    default: createHost('GoogleMap'),
-    Marker: createHost('Marker'),
-    PROVIDER_GOOGLE: 'google',
-  };
-});
+jest.mock('react-native-maps', () => require('../fakes/react-native-maps'));
 
 const { MapView, Marker } = createMap();
 const CAMERA = { lat: 45.27, lng: 13.71, zoom: 14 };
@@ -56,10 +43,10 @@ test('moveCamera animates the camera once the map is ready', () => {
   const map = renderMapView({ ref });
 
   act(() => ref.current.moveCamera({ lat: 1, lng: 2, zoom: 16 }));
-  expect(mockCommands.animateCamera).not.toHaveBeenCalled();
+  expect(commands.animateCamera).not.toHaveBeenCalled();
   fireEvent(map, 'mapReady');
 
-  expect(mockCommands.animateCamera.mock.lastCall[0]).toMatchObject({
+  expect(commands.animateCamera.mock.lastCall[0]).toMatchObject({
     center: { latitude: 1, longitude: 2 },
     zoom: 16,
   });
@@ -67,7 +54,7 @@ test('moveCamera animates the camera once the map is ready', () => {
 
 test('the end of a gesture reports the camera', async () => {
   const onCameraChange = jest.fn();
-  mockCommands.getCamera.mockResolvedValue({ center: { latitude: 1, longitude: 2 }, zoom: 9.5 });
+  commands.getCamera.mockResolvedValue({ center: { latitude: 1, longitude: 2 }, zoom: 9.5 });
 
   await renderMapView({ onCameraChange }).props.onRegionChangeComplete();
 
@@ -89,7 +76,7 @@ test('a marker moves by command on Android and by its prop on iOS', () => {
 
   screen.rerender(createMarker({ lat: 45.28 }));
 
-  const commandLats = mockCommands.animateMarkerToCoordinate.mock.calls.map(([{ latitude }]) => latitude);
+  const commandLats = commands.animateMarkerToCoordinate.mock.calls.map(([{ latitude }]) => latitude);
   expect([screen.getByTestId('Marker').props.coordinate.latitude, commandLats]).toEqual(
     Platform.select({ android: [45.27, [45.28]], ios: [45.28, []] }),
   );

@@ -8,6 +8,9 @@ import { createTestRuntime } from './create-test-runtime';
 
 const ROUTES_DIRECTORY = path.join(__dirname, '../../app');
 
+// expo-router's testing library installs Reanimated's mock, which lacks this hook.
+jest.requireMock('react-native-reanimated').useReducedMotion = () => false;
+
 /** Renders the real routes at `url`. The other options are those of `createTestRuntime`. */
 export async function renderApp({ url = '/', ...options } = {}) {
   jest.useFakeTimers();
