@@ -1,7 +1,5 @@
 """The production entry point: `python -m walkie.main`."""
 
-import sys
-
 from walkie.adapters import create_adapters
 from walkie.application import create_app
 from walkie.logging_config import configure_logging
@@ -9,13 +7,15 @@ from walkie.server import run_server
 from walkie.settings import Settings
 from walkie.startup import load_settings, prepare_database
 
+logger = structlog.get_logger()
+
 
 def main() -> None:
     settings = load_settings(Settings)
     configure_logging(settings.log_level, is_json=True)
     adapters = create_adapters(settings)
     if adapters.mail_sender is None and not adapters.oidc_clients:
-        print("Nobody can sign in until SMTP_HOST or an OpenID Connect provider is set.", file=sys.stderr)
+        logger.warning("nobody can sign in until SMTP_HOST or an OpenID Connect provider is set")
     prepare_database(settings)
     run_server(create_app(settings, adapters), settings)
 

@@ -18,8 +18,12 @@ class Team:
     member: Account
 
 
+def create_email_address():
+    return f"{secrets.token_hex(6)}@example.com"
+
+
 async def create_account(server, display_name="Test User"):
-    return await server.sign_in(f"{secrets.token_hex(6)}@example.com", display_name)
+    return await server.sign_in(create_email_address(), display_name)
 
 
 async def add_member(server, org_id, display_name="Extra Member", role=Role.MEMBER):
@@ -66,3 +70,7 @@ async def create_invite(account, org_id, **fields):
         "/invites", json={"orgId": org_id, "role": "member", "usesLeft": 1, **fields}
     )
     return response.raise_for_status().json()["code"]
+
+
+async def join_organisation(account, code):
+    return await account.post("/orgs/join", json={"code": code})

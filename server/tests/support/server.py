@@ -15,6 +15,22 @@ from walkie.services import sessions
 REQUEST_TIMEOUT_S = 60
 
 
+def create_http_client(base_url=""):
+    return httpx2.AsyncClient(
+        base_url=base_url,
+        timeout=REQUEST_TIMEOUT_S,
+        trust_env=False,
+        # An empty context skips loading the system's certificates, which plain HTTP does not need.
+        verify=ssl.SSLContext(ssl.PROTOCOL_TLS_CLIENT),
+        # Without keep-alive, no request can race with the server closing an idle connection.
+        limits=httpx2.Limits(max_keepalive_connections=0),
+    )
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
 @dataclass
 class Account:
     """A signed-in user. Its request methods add the bearer token."""
@@ -52,15 +68,7 @@ class RunningServer:
         self.settings = settings.model_copy(update={"public_url": self.url})
         self.adapters = adapters
         self.clock = adapters.clock
-        self.client = httpx2.AsyncClient(
-            base_url=self.url,
-            timeout=REQUEST_TIMEOUT_S,
-            trust_env=False,
-            # An empty context skips loading the system's certificates, which plain HTTP does not need.
-            verify=ssl.SSLContext(ssl.PROTOCOL_TLS_CLIENT),
-            # Without keep-alive, no request can race with the server closing an idle connection.
-            limits=httpx2.Limits(max_keepalive_connections=0),
-        )
+        self.client = create_http_client(self.url)
 
     async def start(self):
         self.app = create_app(self.settings, self.adapters)
@@ -96,3 +104,12 @@ class RunningServer:
                 session, user_id=user.id, secret=self.settings.session_secret, now=now
             )
         return Account(user.id, email, issued.token, self.client)
+
+    async def create_account_from_response(self, sign_in_response):
+        token = sign_in_response.raise_for_status().json()["token"]
+        user = (await self.client.get("/me", headers={"Authorization": f"Bearer {token}"})).json()
+        return Account(user["id"], user["email"], token, self.client)
+
+    async def list_rows(self, model):
+        async with self.context.database.begin() as session:
+            return (await session.scalars(select(model))).all()

@@ -42,6 +42,9 @@ def normalise_email(text: str) -> str:
         address = validate_email(text.strip(), check_deliverability=False, allow_smtputf8=False)
     except EmailNotValidError as error:
         raise PydanticCustomError("email_invalid", "{reason}", {"reason": str(error)}) from error
+    # Mail software decodes an RFC 2047 encoded word, and would deliver to a different address.
+    if "=?" in address.local_part:
+        raise PydanticCustomError("email_invalid", "must not contain '=?'")
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 
