@@ -23,7 +23,9 @@ def create_environment(**settings):
 
 def run_until_exit(**settings):
     environment = create_environment(**settings)
-    return subprocess.run(COMMAND, cwd=SERVER_DIRECTORY, env=environment, capture_output=True, text=True, timeout=120)
+    return subprocess.run(
+        COMMAND, cwd=SERVER_DIRECTORY, env=environment, capture_output=True, text=True, timeout=120
+    )
 
 
 @pytest.fixture(scope="module")

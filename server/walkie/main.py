@@ -1,5 +1,7 @@
 """The production entry point: `python -m walkie.main`."""
 
+import structlog
+
 from walkie.adapters import create_adapters
 from walkie.application import create_app
 from walkie.logging_config import configure_logging

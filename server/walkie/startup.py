@@ -25,4 +25,5 @@ def prepare_database(settings: Settings) -> None:
     try:
         migrate_database(settings.database_url)
     except (OSError, DBAPIError, asyncpg.PostgresError) as error:
-        sys.exit(f"Cannot migrate the database that DATABASE_URL names: {error}")
+        cause = error.orig if isinstance(error, DBAPIError) else error
+        sys.exit(f"Cannot migrate the database that DATABASE_URL names: {cause}")

@@ -190,6 +190,13 @@ async def test_response_to_another_authorization_request_is_refused(server, emai
     assert dict(app_url.params) == {"error": "identity_provider_failed"}
 
 
+async def test_id_token_for_another_audience_is_refused(server, email):
+    client = server.adapters.oidc_clients["oidc"]
+    client.config = replace(client.config, client_id="another-client")
+
+    assert dict((await get_app_url(server, email=email)).params) == {"error": "identity_provider_failed"}
+
+
 @pytest.mark.parametrize("error", ["access_denied", "user_cancelled_authorize"])
 async def test_cancellation_returns_to_the_app(server, error):
     state = (await get_authorization_url(server)).params["state"]
