@@ -33,3 +33,5 @@ def configure_logging(level: str, *, is_json: bool) -> None:
     for name in ("alembic", "apscheduler", "authlib", "httpcore2", "httpx2"):
         logging.getLogger(name).setLevel(logging.WARNING)
     logging.getLogger("uvicorn").setLevel(max(logging.INFO, logging.getLogger().level))
+    # Uvicorn logs each socket handshake with the client's IP address, even without an access log.
+    logging.getLogger("uvicorn.error").addFilter(lambda record: '"WebSocket %s"' not in str(record.msg))
