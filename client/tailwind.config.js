@@ -1,4 +1,4 @@
-const { THEME_COLORS } = require('./src/constants/theme');
+const { DESKTOP_MIN_WIDTH, THEME_COLORS } = require('./src/constants/theme');
 
 function toKebabCase(name) {
   return name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
@@ -21,6 +21,7 @@ module.exports = {
   theme: {
     extend: {
       colors: Object.fromEntries(colorNames.map((name) => [name, `var(--color-${name})`])),
+      screens: { desktop: `${DESKTOP_MIN_WIDTH}px` },
       maxWidth: { form: '640px', dialog: '600px' },
     },
   },

@@ -89,9 +89,11 @@ const FLOATING_SHADOW = { boxShadow: '0 4px 16px rgba(8, 10, 15, 0.16)' };
 
 const PAGE_PADDING = 12;
 const WIDE_LAYOUT_MIN_WIDTH = 768;
+const DESKTOP_MIN_WIDTH = 1200;
 
 module.exports = {
   AVATAR_COLORS,
+  DESKTOP_MIN_WIDTH,
   FLOATING_SHADOW,
   GRADIENTS,
   HALO_COLORS,

@@ -25,7 +25,7 @@ export function LocationSection() {
         value={sharingOn}
         onValueChange={(isOn) => (isOn ? setIsConsentOpen(true) : locationSharing.turnOff())}
       />
-      <SharingBanner />
+      {sharingOn ? <SharingBanner /> : null}
       <ShareIntervalRow />
       <SharingConsentSheet isOpen={isConsentOpen} onClose={() => setIsConsentOpen(false)} />
     </Section>

@@ -21,7 +21,7 @@ export function ChannelMemberRow({ member, isOnline, isTalking }) {
       <Text variant="label" numberOfLines={1} className="flex-1">
         {member.displayName}
         {member.callsign ? (
-          <Text variant="caption" tone="muted" className="font-normal">{`  ${member.callsign}`}</Text>
+          <Text variant="caption" tone="muted" className="font-normal">{` · ${member.callsign}`}</Text>
         ) : null}
       </Text>
       <Text variant="caption" tone={isTalking ? 'receiving' : 'muted'}>

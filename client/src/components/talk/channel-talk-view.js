@@ -9,6 +9,7 @@ import { IconButton } from '~/components/icon-button';
 import { Screen } from '~/components/screen';
 import { AudioRouteControl } from '~/components/talk/audio-route-control';
 import { ChannelPanel } from '~/components/talk/channel-panel';
+import { ChannelSubtitle } from '~/components/talk/channel-subtitle';
 import { TalkControl } from '~/components/talk/talk-control';
 import { TalkPane } from '~/components/talk/talk-pane';
 import { useReplayControl } from '~/components/talk/use-replay-control';
@@ -39,16 +40,17 @@ export function ChannelTalkView({ channel, backHref }) {
   const { onlineCount = channel.onlineCount } = useChannelActivity(channel.id);
   const replayControl = useReplayControl(channel.id);
   const lastTransmissionText = useLastTransmissionText(channel.id);
-  const subtitle = channel.isPrivate
-    ? t('talk.onlinePrivate', { count: onlineCount })
-    : t('talk.online', { count: onlineCount });
 
   return (
     <Screen
       scroll={false}
       width="full"
       header={
-        <Header title={channel.name} subtitle={subtitle} backHref={backHref}>
+        <Header
+          title={channel.name}
+          subtitle={<ChannelSubtitle channel={channel} onlineCount={onlineCount} />}
+          backHref={backHref}
+        >
           {canManageChannel(organisation, channel, userId) ? (
             <IconButton
               icon="sliders"

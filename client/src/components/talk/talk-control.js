@@ -9,7 +9,7 @@ export function TalkControl({ icon, label, isActive = false, ...props }) {
   return (
     <Touchable className="min-w-[72px] shrink items-center gap-1 rounded-2xl" {...props}>
       <View
-        className={`h-12 w-12 items-center justify-center rounded-full ${isActive ? 'bg-tint' : 'bg-card'}`}
+        className={`h-12 w-12 items-center justify-center rounded-full ${isActive ? 'bg-tint' : 'bg-card desktop:bg-page'}`}
       >
         <Icon name={icon} tone={isActive ? 'accent' : 'default'} />
       </View>
