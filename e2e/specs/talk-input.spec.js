@@ -33,7 +33,7 @@ const test = base.extend({
       await page.mouse.down();
     }
 
-    await use({ page, button, observer, expectHoldToEnd, holdMouse });
+    await use({ page, channel: channels[0], button, observer, expectHoldToEnd, holdMouse });
   },
 });
 
@@ -106,4 +106,16 @@ test('space operates a control that was reached with the keyboard', async ({ des
   await page.keyboard.press('Space');
 
   await expect(membersTab).toHaveAttribute('aria-selected', 'true');
+});
+
+test('the level bars move with the received speech', async ({ desk: { page, observer, channel } }) => {
+  await observer.startTransmission(channel.id);
+  const bar = page.getByTestId('talk-status').locator('[style*="scaleY"]').first();
+  const transforms = new Set();
+
+  await expect
+    .poll(async () => transforms.add(await bar.evaluate(({ style }) => style.transform)).size, {
+      intervals: [50],
+    })
+    .toBeGreaterThan(4);
 });

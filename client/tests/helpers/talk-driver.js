@@ -78,9 +78,11 @@ export async function renderOnChannel({
     async hearSpeech() {
       await startSpeech();
       const packet = adapters.codec.createEncoder({}).encode(new Float32Array(320).fill(0.5));
-      await runInAct(() =>
-        adapters.socket.current.receiveAudio({ streamId: STREAM_ID, seq: 0, packets: Array(5).fill(packet) }),
-      );
+      for (const seq of [0, 5, 10, 15]) {
+        await runInAct(() =>
+          adapters.socket.current.receiveAudio({ streamId: STREAM_ID, seq, packets: Array(5).fill(packet) }),
+        );
+      }
       await receiveEvent({ type: 'floor.released', streamId: STREAM_ID, reason: 'released' });
       await runInAct(() => adapters.playback.render(1000));
     },

@@ -14,7 +14,9 @@ import { useSpeaker } from '~/hooks/use-speaker';
 export function usePttView(channelKey) {
   const { t } = useTranslation();
   const { talkMode } = useSettings();
-  const livePtt = usePttState(channelKey);
+  // An open microphone shows on every PTT control, also after the user has opened another channel.
+  const transmitChannelKey = useRadio(({ transmit }) => transmit.channelKey);
+  const livePtt = usePttState(transmitChannelKey ?? channelKey);
   const replaySpeakerId = useRadio(({ receiving }) => (receiving?.isReplay ? receiving.speakerId : null));
   const isReplay = livePtt.state === 'idle' && Boolean(replaySpeakerId);
   const ptt = isReplay ? { ...livePtt, state: 'receiving', speakerId: replaySpeakerId } : livePtt;
