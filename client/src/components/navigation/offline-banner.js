@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +19,7 @@ export function OfflineBanner() {
       className="bg-warning-fill"
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
+      <StatusBar style="dark" />
       <View className="flex-row items-center gap-2 ps-4">
         <Icon name="wifi-off" size={16} tone="onWarning" />
         <Text variant="label" tone="onWarning" role="alert" className="flex-1">
