@@ -17,6 +17,11 @@ html :focus-visible {
   outline-offset: 2px;
 }
 
+html input::placeholder,
+html textarea::placeholder {
+  color: var(--color-muted);
+}
+
 /* A text field shows focus on the border of its container. */
 html input:focus-visible,
 html textarea:focus-visible {

@@ -27,7 +27,12 @@ export function SettingsRow({ icon, label, description, value, tone, trailing, o
         ) : null}
       </View>
       {value ? (
-        <Text variant="callout" tone="muted" numberOfLines={1} className="-me-1.5 max-w-[40%]">
+        <Text
+          variant="callout"
+          tone="muted"
+          numberOfLines={1}
+          className={`max-w-[40%] ${onPress ? '-me-1.5' : ''}`}
+        >
           {value}
         </Text>
       ) : null}

@@ -49,7 +49,7 @@ const THEME_COLORS = {
     line: '#343a4a',
     control: '#64748b',
     accent: '#2bb4d6',
-    tint: 'rgba(10, 151, 185, 0.25)',
+    tint: 'rgba(10, 151, 185, 0.2)',
     receiving: '#34d399',
     receivingTint: 'rgba(52, 211, 153, 0.16)',
     warning: '#f59b00',

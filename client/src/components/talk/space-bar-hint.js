@@ -10,9 +10,7 @@ export function SpaceBarHint() {
   if (Platform.OS !== 'web') return null;
 
   const components = {
-    kbd: (
-      <Text variant="caption" tone="accent" className="mx-0.5 rounded-md bg-tint px-2 py-1 font-semibold" />
-    ),
+    kbd: <Text variant="caption" className="mx-0.5 rounded-md bg-tint px-2 py-1 font-semibold" />,
   };
   return (
     <Text variant="caption" tone="muted" className="text-center">
