@@ -5,13 +5,21 @@ import { holdRecorder, releaseRecorder } from './phone-audio/recorder';
  * With the user's consent, this keeps the recorder open and discards its samples.
  */
 export function createTalkService() {
-  const stop = () => releaseRecorder('lockedScreen');
+  let isRecorderHeld = false;
+
+  async function setRecorderHeld(isHeld) {
+    // Holding again during a phone call would fail and close the recorder until the next foreground.
+    if (isHeld === isRecorderHeld) return;
+    await (isHeld ? holdRecorder('lockedScreen') : releaseRecorder('lockedScreen'));
+    isRecorderHeld = isHeld;
+  }
+
   return {
     isSupported: true,
     needsOpenMicrophone: true,
     hasBatteryOptimization: false,
     update: ({ usesMicrophone, keepsMicrophoneOpen }) =>
-      usesMicrophone && keepsMicrophoneOpen ? holdRecorder('lockedScreen') : stop(),
-    stop,
+      setRecorderHeld(usesMicrophone && keepsMicrophoneOpen),
+    stop: () => setRecorderHeld(false),
   };
 }
