@@ -1,22 +1,22 @@
 import { expect, test as base } from '../support/fixtures.js';
+import { enableAudio, getPttButton, pressPttButton } from '../support/talk-screen.js';
 import { VIEWPORTS } from '../support/viewports.js';
 
 const test = base.extend({
   /** A desktop on an idle channel, and a second member's socket that observes the floor. */
   desk: async ({ api, openApp, connectSocket }, use) => {
-    const { users, channels } = await api.createTeam({
+    const { org, users, channels } = await api.createTeam({
       users: [{ displayName: 'Maya Okafor' }, { displayName: 'Luis Bravo' }],
     });
     const observer = await connectSocket(users[1]);
     await observer.joinChannel(channels[0].id);
     const page = await openApp({
       user: users[0],
-      path: `/channels/${channels[0].id}`,
+      settings: { selectedChannelIds: { [org.id]: channels[0].id } },
       viewport: VIEWPORTS.desktop,
     });
-    await page.getByTestId('talk-status').click();
-    const button = page.getByTestId('ptt-button');
-    await expect(button).toHaveAccessibleName('Hold to talk');
+    await enableAudio(page);
+    const button = getPttButton(page);
 
     /** Resolves once `start` has taken the floor and `end` has returned it. */
     async function expectHoldToEnd({ start, end }) {
@@ -28,10 +28,7 @@ const test = base.extend({
       await expect(button).toHaveAccessibleName('Hold to talk');
     }
 
-    async function holdMouse() {
-      await button.hover();
-      await page.mouse.down();
-    }
+    const holdMouse = () => pressPttButton(page);
 
     await use({ page, channel: channels[0], button, observer, expectHoldToEnd, holdMouse });
   },
