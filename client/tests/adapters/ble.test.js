@@ -55,7 +55,7 @@ test.each([
 });
 
 test('reconnects with the screen off', async () => {
-  const phone = await startPairedPhone();
+  const phone = await startPhone({ settings: { bleButton, lockedScreenTalk: true } });
   phone.appState.setActive(false);
   phone.blePlx.disconnect();
   expect(getStatus(phone)).toBe('connecting');
