@@ -10,7 +10,7 @@ const SHARING_DEVICE = {
 };
 
 async function createCouriers(api) {
-  const { users } = await api.createTeam({
+  const { users, channels } = await api.createTeam({
     plan: 'premium',
     users: [
       { displayName: 'Maya Okafor', callsign: 'BASE' },
@@ -37,18 +37,26 @@ async function createCouriers(api) {
     uploadFixes(sam, [{ eastM: 520, northM: 1120, speedMps: 5 }]),
     uploadFixes(maximiliana, [{ eastM: 250, northM: -1200, accuracyM: 260 }]),
   ]);
-  return maya;
+  return { maya, luis, yard: channels[0] };
 }
 
-test('team on the map', async ({ api, openApp, captureScreen }) => {
-  const page = await openApp({ user: await createCouriers(api), ...SHARING_DEVICE });
+test('team on the map', async ({ api, openApp, connectSocket, captureScreen }) => {
+  const { maya, luis, yard } = await createCouriers(api);
+  const socket = await connectSocket(luis);
+  await socket.joinChannel(yard.id);
+  const settings = { sharingOn: true, selectedChannelIds: { [maya.orgId]: yard.id } };
+  const page = await openApp({ user: maya, ...SHARING_DEVICE, settings });
   await expect(page.getByRole('button', { name: /^Maya Okafor/ })).toBeVisible();
   await page.getByRole('button', { name: 'Show everyone' }).click();
   await captureScreen(page, 'team', ALL_VARIANTS);
 
-  await page.getByRole('button', { name: /^Luis Bravo/ }).click();
-  await page.getByRole('button', { name: 'Center' }).click();
-  await expect(page.getByText('Show trail')).toBeVisible();
+  const stopTransmission = await socket.startTransmission(yard.id);
+  await expect(page.getByRole('button', { name: /^Luis Bravo, Talking/ })).toBeVisible();
+  await captureScreen(page, 'speaker');
+  await stopTransmission();
+
+  await page.getByRole('button', { name: /^Luis Bravo,/ }).click();
+  await page.getByText('Show trail').click();
   await captureScreen(page, 'member-sheet', ALL_VARIANTS);
 
   await page.getByRole('button', { name: 'Close' }).click();

@@ -6,6 +6,7 @@ import { applyLocationEvent, useLatestFixes } from '~/api/locations';
 import { useMembers } from '~/api/members';
 import { useRuntime } from '~/contexts/runtime-context';
 import { useNow } from '~/hooks/use-now';
+import { useRadio } from '~/hooks/use-radio';
 import { createMemberEntry } from '~/location/member-status';
 
 const AGE_REFRESH_INTERVAL_MS = 2000;
@@ -21,6 +22,8 @@ export function useMemberLocations(orgId) {
   const membersQuery = useMembers(orgId);
   const fixesQuery = useLatestFixes(orgId, isFocused);
   const nowMs = useNow(AGE_REFRESH_INTERVAL_MS);
+  const onlineMembers = useRadio((snapshot) => snapshot.onlineMembers);
+  const overview = useRadio((snapshot) => snapshot.overview);
   const members = membersQuery.data;
   const fixes = fixesQuery.data;
 
@@ -29,6 +32,7 @@ export function useMemberLocations(orgId) {
     if (!isFocused) return undefined;
     const subscriptions = [
       radio.watchTopic('loc'),
+      radio.watchTopic('overview'),
       radio.onEvent('loc', (event) =>
         applyLocationEvent(queryClient, { orgId, event, nowMs: adapters.clock.now() }),
       ),
@@ -38,10 +42,16 @@ export function useMemberLocations(orgId) {
 
   const entries = useMemo(() => {
     const fixesByUserId = new Map(fixes?.map((fix) => [fix.userId, fix]));
+    const channelKeysByUserId = new Map(onlineMembers?.map(({ userId, channelKey }) => [userId, channelKey]));
+    const speakerIds = new Set(Object.values(overview).map(({ holderId }) => holderId));
     return (members ?? []).map((member) =>
-      createMemberEntry(member, fixesByUserId.get(member.userId), nowMs),
+      createMemberEntry(member, fixesByUserId.get(member.userId), nowMs, {
+        isOnline: onlineMembers ? channelKeysByUserId.has(member.userId) : member.isOnline,
+        channelKey: channelKeysByUserId.get(member.userId),
+        isSpeaking: speakerIds.has(member.userId),
+      }),
     );
-  }, [members, fixes, nowMs]);
+  }, [members, fixes, nowMs, onlineMembers, overview]);
 
   return { entries, query: members ? fixesQuery : membersQuery };
 }

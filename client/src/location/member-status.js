@@ -17,6 +17,9 @@ const MINUTE_MS = 60_000;
  * @property {string} userId
  * @property {object} member The organisation's member.
  * @property {object | null} fix The latest fix; null when there is none or it is hidden.
+ * @property {boolean} isOnline
+ * @property {string | null} channelKey The member's selected channel, when the user may see it.
+ * @property {boolean} isSpeaking
  * @property {number | null} ageMs Rounded down to the precision that is displayed.
  * @property {boolean} isStale
  * @property {boolean} isSharingOff
@@ -25,7 +28,6 @@ const MINUTE_MS = 60_000;
  * @property {boolean} isStopped
  * @property {'sharingOff' | 'lowBattery' | 'offline' | null} staleReason
  * @property {boolean} [isSos] Set by the caller for a member with an open alert.
- * @property {boolean} [isSpeaking] Set by the caller for a floor holder.
  */
 
 function roundAgeMs(ageMs) {
@@ -44,7 +46,8 @@ function getStaleReason({ isSharingOff, isLowBattery, isOnline }) {
  * Returns the status of `member` at `nowMs`. `latestFix.recordedAtMs` is on this device's clock.
  * @returns {MemberEntry}
  */
-export function createMemberEntry(member, latestFix, nowMs) {
+export function createMemberEntry(member, latestFix, nowMs, presence = {}) {
+  const { isOnline = member.isOnline, channelKey = null, isSpeaking = false } = presence;
   const fix = latestFix && nowMs - latestFix.recordedAtMs < HIDDEN_AFTER_MS ? latestFix : null;
   const ageMs = fix && roundAgeMs(nowMs - fix.recordedAtMs);
   const isStale = ageMs >= STALE_AFTER_MS;
@@ -54,13 +57,16 @@ export function createMemberEntry(member, latestFix, nowMs) {
     userId: member.userId,
     member,
     fix,
+    isOnline,
+    channelKey,
+    isSpeaking,
     ageMs,
     isStale,
     isSharingOff,
     isLowBattery,
     isLowAccuracy: fix?.accuracyM > LOW_ACCURACY_M,
     isStopped: (fix?.speedMps ?? Infinity) <= MAX_STOPPED_SPEED_MPS,
-    staleReason: isStale ? getStaleReason({ isSharingOff, isLowBattery, isOnline: member.isOnline }) : null,
+    staleReason: isStale ? getStaleReason({ isSharingOff, isLowBattery, isOnline }) : null,
   };
 }
 

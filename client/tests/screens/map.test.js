@@ -146,3 +146,13 @@ test.each([
 
   expect(location.openSettings).toHaveBeenCalledWith(access);
 });
+
+test("the floor holder's marker says that they are talking", async () => {
+  const { adapters } = await renderMap();
+  await act(async () => adapters.socket.current.accept());
+
+  const channels = [{ channelKey: 'ch_yard', onlineCount: 1, holderId: 'u_luis' }];
+  act(() => adapters.socket.current.receive({ type: 'overview.channels', channels }));
+
+  expect(await findMarker('Luis Bravo, Talking · 42 km/h')).toBeVisible();
+});

@@ -31,7 +31,7 @@ export const MemberLocationRow = memo(function MemberLocationRow({ entry, origin
           userId={userId}
           name={member.displayName}
           photoUrl={member.photoUrl}
-          isOnline={member.isOnline}
+          isOnline={entry.isOnline}
         />
       }
       trailing={

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { useChannels } from '~/api/channels';
 import { Avatar } from '~/components/avatar';
-import { Badge } from '~/components/badge';
 import { Button } from '~/components/button';
 import { IconButton } from '~/components/icon-button';
 import { MemberStats } from '~/components/map/member-stats';
@@ -20,7 +20,9 @@ const DISMISS_DISTANCE = 48;
  */
 export function MemberSheet({ entry, origin, trail, onCenter, onShowTrail, onClose, children }) {
   const { t } = useTranslation();
-  const { userId, displayName, callsign, photoUrl, isOnline } = entry.member;
+  const { userId, displayName, callsign, photoUrl, orgId } = entry.member;
+  const channel = useChannels(orgId).data?.find(({ id }) => id === entry.channelKey);
+  const identity = [callsign, channel && t('map.sheet.onChannel', { channel: channel.name })].filter(Boolean);
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(8)
@@ -38,15 +40,23 @@ export function MemberSheet({ entry, origin, trail, onCenter, onShowTrail, onClo
         <View collapsable={false} className="px-3 pb-2.5 pt-2">
           <View className="mb-1 h-1 w-10 self-center rounded-full bg-control" />
           <View className="flex-row items-center gap-3">
-            <Avatar userId={userId} name={displayName} photoUrl={photoUrl} size={52} isOnline={isOnline} />
+            <Avatar
+              userId={userId}
+              name={displayName}
+              photoUrl={photoUrl}
+              size={52}
+              isOnline={entry.isOnline}
+            />
             <View className="flex-1 gap-0.5">
-              <View className="flex-row items-center gap-2">
-                <Text variant="title" role="heading" aria-level={2} numberOfLines={1} className="shrink">
-                  {displayName}
+              <Text variant="title" role="heading" aria-level={2} numberOfLines={1}>
+                {displayName}
+              </Text>
+              {identity.length > 0 ? (
+                <Text variant="caption" tone="muted" numberOfLines={1}>
+                  {identity.join(' · ')}
                 </Text>
-                {callsign ? <Badge label={callsign} /> : null}
-              </View>
-              <MemberStatusText entry={entry} />
+              ) : null}
+              {entry.isSos || entry.isStale || entry.isSharingOff ? <MemberStatusText entry={entry} /> : null}
             </View>
             <IconButton icon="x" variant="plain" tone="muted" label={t('ui.close')} onPress={onClose} />
           </View>

@@ -24,8 +24,8 @@ export function MemberStats({ entry, origin }) {
     },
     {
       key: 'accuracy',
-      value: format.formatAccuracy(fix.accuracyM),
-      label: t('map.sheet.accuracy'),
+      value: format.formatAccuracy(fix.accuracyM) ?? t('map.sheet.updated'),
+      label: format.formatAge(entry.ageMs),
       isWarning: isLowAccuracy,
     },
     {
