@@ -19,7 +19,9 @@ def create_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
         "postgresql+asyncpg://",
         async_creator=partial(asyncpg.connect, database_url, timeout=CONNECT_TIMEOUT_S),
-        pool_size=10,
+        pool_size=20,
+        # An overflow connection is closed after each use, and opening one costs a password hash.
+        max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
     )
