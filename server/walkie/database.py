@@ -4,12 +4,14 @@ from functools import partial
 
 import asyncpg
 import structlog
+from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 
 from walkie.services.events import EventPublisher, get_queued_events
 
 CONNECT_TIMEOUT_S = 10
 COMMIT_CALLBACKS_KEY = "commit_callbacks"
+UNAVAILABLE_ERRORS = (OSError, SQLAlchemyError, asyncpg.PostgresError)
 
 logger = structlog.get_logger()
 

@@ -43,6 +43,7 @@ EVENT_TABLE = [
     Row((OK, OK, FORBIDDEN), [build_event("floor.request", "broadcast")]),
     Row((LOCKED, LOCKED, FORBIDDEN), [build_event("floor.request", "broadcast")], scene.use_free_plan),
     Row((OK, OK, FORBIDDEN), [JOIN, build_event("floor.request", kind="sos")]),
+    Row((LOCKED, LOCKED, FORBIDDEN), [JOIN, build_event("floor.request", kind="sos")], scene.use_free_plan),
     Row((OK, OK, OK), [JOIN, REQUEST, build_event("floor.release")]),
     Row((OK, OK, OK), [JOIN, REQUEST, build_event("audio", seq=0, payload="CAAA")]),
     Row(("floor_not_held",) * 3, [JOIN, build_event("audio", seq=0, payload="CAAA")]),

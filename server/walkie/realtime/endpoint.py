@@ -3,10 +3,12 @@
 import re
 from contextlib import suppress
 
+import structlog
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 
 from walkie.context import AppContext
-from walkie.errors import DomainError, NotAMemberError
+from walkie.database import UNAVAILABLE_ERRORS
+from walkie.errors import DatabaseUnavailableError, DomainError, NotAMemberError
 from walkie.realtime import handshake
 from walkie.realtime.codec import build_text_frame
 from walkie.realtime.connection import Connection
@@ -20,6 +22,7 @@ from walkie.realtime.uvicorn_protocol import get_relay_protocol
 from walkie.schemas.base import IDENTIFIER_PATTERN
 from walkie.services import sessions
 
+logger = structlog.get_logger()
 router = APIRouter()
 
 
@@ -44,6 +47,9 @@ async def serve_socket(websocket: WebSocket) -> None:
             await _receive_messages(websocket, dispatcher)
     except DomainError as error:
         await _close_socket(websocket, writer, error)
+    except UNAVAILABLE_ERRORS as error:
+        logger.warning("socket closed because the database does not answer", error=repr(error))
+        await _close_socket(websocket, writer, DatabaseUnavailableError("the database does not answer"))
     finally:
         protocol.on_binary_message = None
 

@@ -1,10 +1,9 @@
 from typing import Literal
 
-import asyncpg
 from fastapi import APIRouter
 from sqlalchemy import select
-from sqlalchemy.exc import SQLAlchemyError
 
+from walkie.database import UNAVAILABLE_ERRORS
 from walkie.errors import DatabaseUnavailableError
 from walkie.routes.dependencies import Context
 from walkie.schemas.base import Schema
@@ -21,6 +20,6 @@ async def get_health(context: Context) -> HealthResponse:
     try:
         async with context.database.begin() as session:
             await session.execute(select(1))
-    except (OSError, SQLAlchemyError, asyncpg.PostgresError) as error:
+    except UNAVAILABLE_ERRORS as error:
         raise DatabaseUnavailableError("the database does not answer") from error
     return HealthResponse(status="ok")
