@@ -44,7 +44,7 @@ export function TrailRow({ trail, onShow }) {
           {text}
         </Text>
         {onPress ? (
-          <Text variant="label" tone="accent">
+          <Text variant="label" className="underline">
             {actionLabel}
           </Text>
         ) : null}
