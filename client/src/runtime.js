@@ -2,8 +2,11 @@ import { createApi } from '~/api/client';
 import { createQueryCache } from '~/api/query-cache';
 import { pruneSelection } from '~/api/prune-selection';
 import { startDevice } from '~/device';
+import { startDirectTalk } from '~/direct/direct-talk';
 import { createI18n } from '~/lang/i18n';
 import { startLocationSharing } from '~/location/location-sharing';
+import { createNavigation } from '~/navigation/navigation';
+import { startNotificationRouting } from '~/navigation/notification-routing';
 import { startRadio } from '~/realtime/start-radio';
 import { sessionEnded } from '~/redux/actions';
 import { getServerUrl as getServerUrlSetting } from '~/redux/settings-slice';
@@ -41,5 +44,8 @@ export function createRuntime(adapters) {
   runtime.radio = startRadio(runtime);
   runtime.device = startDevice(runtime);
   runtime.locationSharing = startLocationSharing(runtime);
+  runtime.navigation = createNavigation(runtime);
+  runtime.directTalk = startDirectTalk(runtime);
+  startNotificationRouting(runtime);
   return runtime;
 }

@@ -2,6 +2,7 @@ export { default as account } from './account.json';
 export { default as admin } from './admin.json';
 export { default as channels } from './channels.json';
 export { default as device } from './device.json';
+export { default as direct } from './direct.json';
 export { default as errors } from './errors.json';
 export { default as map } from './map.json';
 export { default as navigation } from './navigation.json';
