@@ -4,8 +4,13 @@
 
 /* The rules below apply in the browser only: NativeWind compiles only class selectors for phones. */
 html {
+  --hover-brightness: 0.95;
   background-color: var(--color-page);
   scrollbar-color: var(--color-control) transparent;
+}
+
+html.dark {
+  --hover-brightness: 1.18;
 }
 
 html * {

@@ -14,7 +14,7 @@ export function Touchable({ className = '', disabled = false, ...props }) {
       role="button"
       disabled={disabled}
       onKeyDown={Platform.OS === 'web' ? clickOnSpace : undefined}
-      className={`active:opacity-70 web:select-none web:transition-opacity ${disabled ? 'opacity-50' : 'web:hover:opacity-85'} ${className}`}
+      className={`active:opacity-70 web:select-none web:transition ${disabled ? 'opacity-50' : 'web:hover:brightness-[var(--hover-brightness)]'} ${className}`}
       {...props}
     />
   );
