@@ -6,6 +6,7 @@ from fastapi import APIRouter, FastAPI
 
 from dev.server import logins
 from dev.server.demo_drivers import run_demo_drivers
+from dev.server.pushes import FakePushSender
 from dev.server.scripted_member.lifespan import run_scripted_members
 from dev.server.seed import seed_demo_data
 from dev.server.settings import DevSettings
@@ -25,14 +26,18 @@ async def run_demo(app: FastAPI) -> AsyncIterator[None]:
 
 
 def create_dev_app(settings: DevSettings, clock: Clock) -> FastAPI:
-    """Return the real application with the test logins and, if `seed_demo_data` is set, the demo."""
+    """Return the real application with the stand-ins and, if `seed_demo_data` is set, the demo."""
+    real_adapters = create_adapters(settings)
+    fake_push_sender = FakePushSender()
     adapters = replace(
-        create_adapters(settings),
+        real_adapters,
+        push_sender=real_adapters.push_sender or fake_push_sender,
         clock=clock,
         sign_in_providers={logins.DEV_PROVIDER_ID: logins.DevSignInProvider()},
     )
     app = create_app(settings, adapters)
     app.include_router(logins.router)
+    app.include_router(fake_push_sender.router)
     if settings.seed_demo_data:
         app.include_router(APIRouter(lifespan=run_demo))
     return app

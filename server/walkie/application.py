@@ -19,6 +19,7 @@ from walkie.routes.middleware import BodyLimitMiddleware, DefaultHeadersMiddlewa
 from walkie.schemas.base import ErrorResponse
 from walkie.services.location_writer import LocationWriter
 from walkie.services.mail import Mailer
+from walkie.services.push_delivery import PushDelivery
 from walkie.services.rate_limits import RateLimiter
 from walkie.settings import Settings
 
@@ -42,6 +43,9 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         database=database,
         presence=realtime.hub,
         mailer=mailer,
+        push_delivery=PushDelivery(
+            database=database, clock=adapters.clock, presence=realtime.hub, sender=adapters.push_sender
+        ),
         rate_limiter=RateLimiter(adapters.clock),
         location_writer=LocationWriter(database, adapters.clock),
     )
@@ -51,6 +55,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         async with AsyncExitStack() as stack:
             stack.push_async_callback(database.close)
             stack.push_async_callback(context.location_writer.close)
+            stack.push_async_callback(context.push_delivery.close)
             await realtime.start()
             stack.push_async_callback(realtime.stop)
             stack.push_async_callback(mailer.outbox.close)

@@ -6,6 +6,7 @@ from walkie.database import Database
 from walkie.services.location_writer import LocationWriter
 from walkie.services.mail import Mailer
 from walkie.services.presence import PresenceReader
+from walkie.services.push_delivery import PushDelivery
 from walkie.services.rate_limits import RateLimiter
 from walkie.settings import Settings
 
@@ -19,6 +20,7 @@ class AppContext:
     database: Database
     presence: PresenceReader
     mailer: Mailer
+    push_delivery: PushDelivery
     rate_limiter: RateLimiter
     location_writer: LocationWriter
 

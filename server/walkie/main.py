@@ -18,6 +18,8 @@ def main() -> None:
     adapters = create_adapters(settings)
     if adapters.mail_sender is None and not adapters.oidc_clients:
         logger.warning("nobody can sign in until SMTP_HOST or an OpenID Connect provider is set")
+    if adapters.push_sender is None:
+        logger.warning("closed apps get no SOS or call notifications until PUSH_GATEWAY_URL is set")
     prepare_database(settings)
     run_server(create_app(settings, adapters), settings)
 

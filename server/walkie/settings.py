@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Annotated, Literal, Self
 from urllib.parse import urlsplit
 
-from pydantic import AfterValidator, BeforeValidator, Field, FilePath, SecretStr, model_validator
+from pydantic import AfterValidator, BeforeValidator, Field, FilePath, HttpUrl, SecretStr, model_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
@@ -14,6 +14,7 @@ SETTING_GROUPS = (
     ("tls_cert_file", "tls_key_file"),
     ("smtp_host", "mail_from"),
     ("smtp_username", "smtp_password"),
+    ("push_gateway_url", "push_gateway_secret"),
     ("google_client_id", "google_client_secret"),
     ("apple_client_id", "apple_team_id", "apple_key_id", "apple_private_key_file"),
     ("oidc_issuer", "oidc_client_id", "oidc_client_secret"),
@@ -68,6 +69,9 @@ class Settings(DatabaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_from: str | None = None
+
+    push_gateway_url: HttpUrl | None = None
+    push_gateway_secret: SecretStr | None = Field(default=None, min_length=32)
 
     google_client_id: str | None = None
     google_client_secret: SecretStr | None = None

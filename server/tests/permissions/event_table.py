@@ -11,6 +11,7 @@ from tests.permissions import scene
 OK = "ok"
 FORBIDDEN = "forbidden"
 HIDDEN = "channel_not_found"
+NO_ALERT = "sos_not_active"
 LOCKED = "premium_required"
 
 
@@ -27,6 +28,7 @@ def build_event(event_type, channel_key="{channel_id}", **fields):
 
 JOIN = build_event("join")
 REQUEST = build_event("floor.request")
+SOS = {"type": "sos", "id": "{alert_id}"}
 SCAN = {"type": "scan", "channelKeys": ["{channel_id}"]}
 
 EVENT_TABLE = [
@@ -42,7 +44,10 @@ EVENT_TABLE = [
     Row(("not_joined",) * 3, [REQUEST], scene.use_private_channel),
     Row((OK, OK, FORBIDDEN), [build_event("floor.request", "broadcast")]),
     Row((LOCKED, LOCKED, FORBIDDEN), [build_event("floor.request", "broadcast")], scene.use_free_plan),
-    Row((OK, OK, FORBIDDEN), [JOIN, build_event("floor.request", kind="sos")]),
+    Row((OK, OK, FORBIDDEN), [JOIN, build_event("floor.request", kind="sos")], scene.open_alert),
+    Row((NO_ALERT, NO_ALERT, FORBIDDEN), [JOIN, build_event("floor.request", kind="sos")]),
+    Row((OK, OK, OK), [SOS]),
+    Row((LOCKED, LOCKED, LOCKED), [SOS], scene.use_free_plan),
     Row((LOCKED, LOCKED, FORBIDDEN), [JOIN, build_event("floor.request", kind="sos")], scene.use_free_plan),
     Row((OK, OK, OK), [JOIN, REQUEST, build_event("floor.release")]),
     Row((OK, OK, OK), [JOIN, REQUEST, build_event("audio", seq=0, payload="CAAA")]),

@@ -20,6 +20,7 @@ ORG = "/orgs/{org_id}"
 MEMBER = "/orgs/{org_id}/members/{user_id}"
 CHANNEL = "/channels/{channel_id}"
 DIRECT = "/direct-sessions/{direct_id}"
+ALERT = "/orgs/{org_id}/sos-alerts/{alert_id}"
 AUTHORIZATION = {"redirectUri": "pushtalkwalkie://sign-in-callback", "codeChallenge": "a" * 43}
 PHOTO = {"files": {"file": ("photo.jpg", encode_image())}}
 
@@ -118,5 +119,16 @@ ROUTE_TABLE = [
     Row((200, 200, 403, 403, 403, 401), f"GET {MEMBER}/trail"),
     Row((403, 403, 403, 403, 403, 401), f"GET {MEMBER}/trail", None, scene.use_free_plan),
     Row((200, 200, 200, 403, 403, 401), f"GET {MEMBER}/trail", None, scene.target_self),
+
+    # SOS and push. The team's member is the sender.
+    Row((204, 204, 204, 204, 204, 401), "POST /devices", {"token": "{user_id}", "platform": "ios"}),
+    Row((200, 200, 200, 200, 200, 401), "GET /me/sos-alerts"),
+    Row((200, 200, 200, 403, 403, 401), f"GET {ORG}/sos-alerts"),
+    Row((201, 201, 201, 403, 403, 401), f"POST {ORG}/sos-alerts", {"id": "{alert_id}"}),
+    Row((403, 403, 403, 403, 403, 401), f"POST {ORG}/sos-alerts", {"id": "{alert_id}"}, scene.use_free_plan),
+    Row((403, 403, 200, 403, 403, 401), f"PATCH {ALERT}", {"note": "Hurt"}, scene.open_alert),
+    Row((403, 403, 200, 403, 403, 401), f"POST {ALERT}/cancel", None, scene.open_alert),
+    Row((200, 200, 403, 403, 403, 401), f"POST {ALERT}/acknowledge", None, scene.open_alert),
+    Row((200, 200, 403, 403, 403, 401), f"POST {ALERT}/resolve", None, scene.acknowledge_alert),
 ]
 # fmt: on

@@ -1,10 +1,12 @@
 """The people and rows that each case of the permission tables runs against."""
 
 from dataclasses import dataclass
+from uuid import uuid4
 
 from tests.support.factories import Team, add_member, create_invite, create_team
 from tests.support.images import upload_photo
 from tests.support.server import Account, RunningServer
+from tests.support.sos import change_alert, send_alert
 from walkie.models import Role
 
 # The order of the expected outcomes in every row.
@@ -47,6 +49,7 @@ async def create_scene(server, actor_name, arrange=None):
         "org_id": team.org_id,
         "channel_id": team.channel_id,
         "user_id": target.id,
+        "alert_id": str(uuid4()),
         "provider": "unknown",
     }
     scene = Scene(server, team, actor, target, values)
@@ -105,3 +108,11 @@ async def call_member(scene):
 async def talk_with_member(scene):
     await call_member(scene)
     (await scene.team.member.post(f"/direct-sessions/{scene.values['direct_id']}/accept")).raise_for_status()
+
+
+async def open_alert(scene):
+    return await send_alert(scene.team, id=scene.values["alert_id"])
+
+
+async def acknowledge_alert(scene):
+    (await change_alert(scene.team.owner, await open_alert(scene), "acknowledge")).raise_for_status()

@@ -9,6 +9,7 @@ from walkie.jobs import delivery, maintenance
 # Each job is a coroutine function, because APScheduler would run a plain function in a thread.
 JOB_INTERVALS: dict[Callable[[AppContext], Awaitable[None]], timedelta] = {
     delivery.retry_mail: timedelta(seconds=5),
+    delivery.retry_pushes: timedelta(seconds=1),
     maintenance.delete_expired_rate_counts: timedelta(minutes=1),
     maintenance.delete_expired_rows: timedelta(minutes=10),
     maintenance.prune_location_fixes: timedelta(minutes=5),

@@ -4,7 +4,7 @@ from sqlalchemy import delete
 
 from walkie.context import AppContext
 from walkie.models import AuthorizationRequest, ExchangeCode, Invite, SignInCode
-from walkie.services import account_deletion, locations, sessions
+from walkie.services import account_deletion, locations, sessions, sos_alerts
 
 
 async def delete_expired_rows(context: AppContext) -> None:
@@ -18,6 +18,7 @@ async def delete_expired_rows(context: AppContext) -> None:
 async def prune_location_fixes(context: AppContext) -> None:
     async with context.database.begin() as session:
         await locations.prune_fixes(session, now=context.clock.get_time())
+        await sos_alerts.prune_positions(session, now=context.clock.get_time())
 
 
 async def finish_failed_deletions(context: AppContext) -> None:

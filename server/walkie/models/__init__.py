@@ -8,7 +8,9 @@ from walkie.models.invite import Invite
 from walkie.models.location import LatestFix, TrailFix
 from walkie.models.organisation import Membership, MembershipStatus, Organisation, Plan, Role
 from walkie.models.outbox import OutboxEntry, OutgoingMail
+from walkie.models.push import Device, DevicePlatform, OutgoingPush
 from walkie.models.sign_in import AuthorizationRequest, ExchangeCode, SignInCode
+from walkie.models.sos import SosAlert, SosState
 from walkie.models.transmission import Transmission, TransmissionKind
 from walkie.models.user import Identity, User, UserSession
 
@@ -17,6 +19,8 @@ __all__ = [
     "Base",
     "Channel",
     "ChannelAccess",
+    "Device",
+    "DevicePlatform",
     "DirectSession",
     "DirectSessionKind",
     "DirectSessionState",
@@ -30,10 +34,13 @@ __all__ = [
     "Organisation",
     "OutboxEntry",
     "OutgoingMail",
+    "OutgoingPush",
     "PendingMove",
     "Plan",
     "Role",
     "SignInCode",
+    "SosAlert",
+    "SosState",
     "TrailFix",
     "Transmission",
     "TransmissionKind",

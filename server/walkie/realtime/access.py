@@ -14,9 +14,9 @@ from walkie.models import (
     DirectSessionState,
     Membership,
 )
-from walkie.realtime.errors import NotDispatchChannelError
+from walkie.realtime.errors import NoActiveAlertError, NotDispatchChannelError
 from walkie.realtime.events import BROADCAST_KEY, FloorKind
-from walkie.services import direct_sessions, memberships, permissions, plans
+from walkie.services import direct_sessions, memberships, permissions, plans, sos_visibility
 
 
 class OrganisationAccess:
@@ -27,11 +27,13 @@ class OrganisationAccess:
         channels: Iterable[Channel] = (),
         access_rows: Iterable[ChannelAccess] = (),
         active_sessions: Iterable[DirectSession] = (),
+        alerted_channel_ids: Iterable[str | None] = (),
     ) -> None:
         self._memberships = {membership.user_id: membership for membership in active_memberships}
         self._channels = {channel.id: channel for channel in channels}
         self._grants = {(row.channel_id, row.user_id) for row in access_rows}
         self._direct_sessions = {direct_session.id: direct_session for direct_session in active_sessions}
+        self._alerted_channel_ids = set(alerted_channel_ids)
         self._channel_ids_by_user: dict[str, tuple[str, ...]] = {}
 
     def is_member(self, user_id: str) -> bool:
@@ -84,6 +86,8 @@ class OrganisationAccess:
             return FloorKind.BROADCAST
         if is_sos:
             plans.require_dispatcher(membership)
+            if channel_key not in self._alerted_channel_ids:
+                raise NoActiveAlertError(f"channelKey {channel_key} has no open or acknowledged SOS alert")
             return FloorKind.SOS
         return FloorKind.NORMAL
 
@@ -97,4 +101,5 @@ async def load_access(session: AsyncSession, *, org_id: str) -> OrganisationAcce
             select(ChannelAccess).join(Channel).where(Channel.org_id == org_id)
         ),
         active_sessions=[row for row in open_sessions if row.state is DirectSessionState.ACTIVE],
+        alerted_channel_ids=await sos_visibility.list_alerted_channel_ids(session, org_id=org_id),
     )

@@ -34,6 +34,11 @@ class InternalError(DomainError):
     code = "internal_error"
 
 
+class NoActiveAlertError(DomainError):
+    status_code = 409
+    code = "sos_not_active"
+
+
 def build_error_event(
     error: DomainError, *, channel_key: str | None = None, request_id: str | None = None
 ) -> ErrorEvent:

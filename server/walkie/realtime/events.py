@@ -10,6 +10,7 @@ from walkie.schemas.broadcasts import BroadcastReportEvent, MissedBroadcastsEven
 from walkie.schemas.channel_moves import ChannelMovedEvent
 from walkie.schemas.direct_sessions import DirectStateEvent
 from walkie.schemas.location import LocationAcknowledgement, LocationEvent, LocationRequest
+from walkie.schemas.sos import SosRequest, SosStateEvent
 from walkie.schemas.transmissions import TransmissionResponse
 
 BROADCAST_KEY = "broadcast"
@@ -203,6 +204,7 @@ ClientMessage = Annotated[
     | WatchRequest
     | MoveAcknowledgement
     | LocationRequest
+    | SosRequest
     | HeartbeatEvent
     | AudioFrame,
     Field(discriminator="type"),
@@ -226,6 +228,7 @@ ServerMessage = Annotated[
     | MissedBroadcastsEvent
     | LocationEvent
     | LocationAcknowledgement
+    | SosStateEvent
     | HeartbeatEvent
     | AudioFrame
     | ErrorEvent,

@@ -17,7 +17,15 @@ from walkie.realtime.errors import InternalError, build_error_event
 from walkie.realtime.tasks import BackgroundTasks
 from walkie.schemas.base import Schema
 from walkie.schemas.location import LocationAcknowledgement, LocationRequest
-from walkie.services import broadcasts, channel_moves, direct_sessions, memberships
+from walkie.schemas.sos import SosRequest
+from walkie.services import (
+    broadcasts,
+    channel_moves,
+    direct_sessions,
+    memberships,
+    sos_alerts,
+    sos_visibility,
+)
 
 # Both kinds of function run in a transaction, and return the events to send back once it has committed.
 EventHandler = Callable[[AppContext, AsyncSession, Membership, Any], Awaitable[Sequence[Schema]]]
@@ -33,8 +41,19 @@ async def _acknowledge_move(
     return []
 
 
+async def _create_sos_alert(
+    context: AppContext, session: AsyncSession, membership: Membership, event: SosRequest
+) -> Sequence[Schema]:
+    """The answer is the `sos.state` that the service sends to all of the sender's sockets."""
+    await sos_alerts.create_alert(
+        session, context.presence, membership=membership, body=event, now=context.clock.get_time()
+    )
+    return []
+
+
 EVENT_HANDLERS: dict[type[Schema], EventHandler] = {
     events.MoveAcknowledgement: _acknowledge_move,
+    SosRequest: _create_sos_alert,
 }
 
 # What a member must learn on connecting.
@@ -56,6 +75,7 @@ class ServiceQueue:
         self._pending_count = 0
 
     def queue_pending_events(self) -> None:
+        self._queue_operation(self._load_active_alerts)
         self._queue_operation(_load_pending_events)
 
     def queue_event(self, event: Schema) -> None:
@@ -80,6 +100,10 @@ class ServiceQueue:
                 session, org_id=self._connection.org_id, user_id=self._connection.user_id
             )
             return await operation(session, membership)
+
+    async def _load_active_alerts(self, session: AsyncSession, membership: Membership) -> Sequence[Schema]:
+        now = self._context.clock.get_time()
+        return await sos_visibility.load_pending_events(session, user_id=membership.user_id, now=now)
 
     async def _record_locations(self, event: LocationRequest) -> Sequence[Schema]:
         """Fixes need no transaction here: the writer checks the memberships of a batch in one query."""

@@ -2,12 +2,14 @@ from walkie.routes import (
     auth,
     channel_moves,
     channels,
+    devices,
     direct_sessions,
     health,
     invites,
     locations,
     members,
     organisations,
+    sos_alerts,
     users,
 )
 
@@ -22,4 +24,6 @@ ROUTERS = (
     channel_moves.router,
     direct_sessions.router,
     locations.router,
+    sos_alerts.router,
+    devices.router,
 )

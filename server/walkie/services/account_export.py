@@ -28,9 +28,12 @@ OWNER_COLUMNS: tuple[InstrumentedAttribute[Any], ...] = (
     models.MissedBroadcast.user_id,
     models.LatestFix.user_id,
     models.TrailFix.user_id,
+    models.SosAlert.user_id,
+    models.Device.user_id,
+    models.OutgoingPush.sender_id,
 )
 # Credentials, which must not end up in a file that gets shared.
-SECRET_COLUMNS = {"invites.code"}
+SECRET_COLUMNS = {"invites.code", "devices.token"}
 
 
 async def export_account(

@@ -1,6 +1,7 @@
 """Who heard a broadcast, and what the others learn about it."""
 
 from collections.abc import Set
+from datetime import timedelta
 
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -8,11 +9,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from walkie import limits
 from walkie.models import Membership, MembershipStatus, MissedBroadcast, Transmission, User
 from walkie.schemas.broadcasts import BroadcastReportEvent, BroadcastSummary, MissedBroadcastsEvent
+from walkie.services import pushes
 from walkie.services.events import ClientEvent, queue_event
 
 
 async def record_delivery(session: AsyncSession, *, broadcast: Transmission, listener_ids: Set[str]) -> None:
-    """Remember the members who are not in `listener_ids`, and report them to the sender."""
+    """Remember the members who are not in `listener_ids`, notify them, and report them to the sender."""
     recipient_ids = (
         await session.scalars(
             select(User.id)
@@ -29,6 +31,17 @@ async def record_delivery(session: AsyncSession, *, broadcast: Transmission, lis
         MissedBroadcast(user_id=user_id, transmission_id=broadcast.id) for user_id in missed_user_ids
     )
     if broadcast.speaker_id is not None:
+        await pushes.queue_push(
+            session,
+            pushes.MISSED_BROADCAST,
+            org_id=broadcast.org_id,
+            sender_id=broadcast.speaker_id,
+            subject_id=broadcast.id,
+            user_ids=missed_user_ids,
+            text_key="missedBroadcast",
+            text_values={"seconds": round(broadcast.duration_ms / 1000)},
+            now=broadcast.started_at + timedelta(milliseconds=broadcast.duration_ms),
+        )
         report = BroadcastReportEvent(
             broadcast_id=broadcast.id,
             duration_ms=broadcast.duration_ms,

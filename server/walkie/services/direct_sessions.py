@@ -14,7 +14,7 @@ from walkie import limits
 from walkie.errors import DomainError, ForbiddenError, InvalidFieldError, NotFoundError
 from walkie.models import DirectSession, DirectSessionKind, DirectSessionState, Membership, User
 from walkie.schemas.direct_sessions import DirectSessionList, DirectSessionResponse, DirectStateEvent
-from walkie.services import memberships, plans
+from walkie.services import memberships, plans, pushes
 from walkie.services.events import AccessChanged, ClientEvent, queue_event, queue_resource_change
 
 
@@ -55,7 +55,7 @@ async def start_session(
     for existing in open_sessions:
         if existing.org_id == org_id and set(existing.party_ids) == {caller_id, callee_id}:
             if existing.state is DirectSessionState.RINGING and existing.user_b == caller_id:
-                _activate_session(session, existing, open_sessions, now=now)
+                await _activate_session(session, existing, open_sessions, now=now)
             return existing
     if any(caller_id in existing.party_ids for existing in open_sessions):
         raise CallerBusyError(f"user {caller_id} is already in a direct session")
@@ -73,6 +73,7 @@ async def start_session(
     session.add(direct_session)
     await session.flush()
     _queue_state_event(session, direct_session)
+    await _queue_call_push(session, direct_session, pushes.RINGING_CALL, text_key=f"{kind}Ringing", now=now)
     return direct_session
 
 
@@ -86,7 +87,7 @@ async def accept_session(
     if direct_session not in open_sessions:
         raise NotRingingError(f"direct session {direct_id} is no longer ringing")
     if direct_session.state is DirectSessionState.RINGING:
-        _activate_session(session, direct_session, open_sessions, now=now)
+        await _activate_session(session, direct_session, open_sessions, now=now)
     return direct_session
 
 
@@ -97,7 +98,7 @@ async def decline_session(
     _require_callee(direct_session, user_id)
     await session.refresh(direct_session, with_for_update={"key_share": True})
     if direct_session.state is DirectSessionState.RINGING:
-        _close_session(session, direct_session, closed_by=user_id, now=now)
+        await _close_session(session, direct_session, closed_by=user_id, now=now)
     elif direct_session.state is not DirectSessionState.DECLINED:
         raise NotRingingError(f"state must be ringing, got {direct_session.state}")
     return direct_session
@@ -108,7 +109,7 @@ async def end_session(session: AsyncSession, *, direct_id: str, user_id: str, no
     direct_session = await get_session(session, direct_id=direct_id, user_id=user_id)
     await session.refresh(direct_session, with_for_update={"key_share": True})
     if direct_session.ended_at is None:
-        _close_session(session, direct_session, closed_by=user_id, now=now)
+        await _close_session(session, direct_session, closed_by=user_id, now=now)
     return direct_session
 
 
@@ -219,7 +220,7 @@ def _can_interrupt(kind: DirectSessionKind, existing: DirectSession) -> bool:
     return kind is DirectSessionKind.ADMIN_CALL and existing.kind is DirectSessionKind.DIRECT
 
 
-def _activate_session(
+async def _activate_session(
     session: AsyncSession,
     direct_session: DirectSession,
     open_sessions: Iterable[DirectSession],
@@ -228,9 +229,10 @@ def _activate_session(
 ) -> None:
     for existing in open_sessions:
         if direct_session.user_b in existing.party_ids and _can_interrupt(direct_session.kind, existing):
-            _close_session(session, existing, closed_by=None, now=now)
+            await _close_session(session, existing, closed_by=None, now=now)
     direct_session.state = DirectSessionState.ACTIVE
     direct_session.accepted_at = now
+    await pushes.discard_pushes(session, subject_id=direct_session.id)
     queue_event(session, AccessChanged(direct_session.org_id))
     _queue_state_event(session, direct_session)
 
@@ -238,10 +240,10 @@ def _activate_session(
 async def _close_sessions(session: AsyncSession, *conditions: ColumnElement[bool], now: datetime) -> None:
     """Close the open sessions that match `conditions`: a ringing one as missed, an active one as ended."""
     for direct_session in await _lock_open_sessions(session, *conditions):
-        _close_session(session, direct_session, closed_by=None, now=now)
+        await _close_session(session, direct_session, closed_by=None, now=now)
 
 
-def _close_session(
+async def _close_session(
     session: AsyncSession, direct_session: DirectSession, *, closed_by: str | None, now: datetime
 ) -> None:
     if direct_session.state is DirectSessionState.ACTIVE:
@@ -253,6 +255,32 @@ def _close_session(
         direct_session.state = DirectSessionState.MISSED
     direct_session.ended_at = now
     _queue_state_event(session, direct_session)
+    await pushes.discard_pushes(session, subject_id=direct_session.id)
+    if direct_session.state is DirectSessionState.MISSED:
+        text_key = f"{direct_session.kind}Missed"
+        await _queue_call_push(session, direct_session, pushes.MISSED_CALL, text_key=text_key, now=now)
+
+
+async def _queue_call_push(
+    session: AsyncSession,
+    direct_session: DirectSession,
+    kind: pushes.PushKind,
+    *,
+    text_key: str,
+    now: datetime,
+) -> None:
+    if direct_session.user_a and direct_session.user_b:
+        await pushes.queue_push(
+            session,
+            kind,
+            org_id=direct_session.org_id,
+            sender_id=direct_session.user_a,
+            subject_id=direct_session.id,
+            user_ids=[direct_session.user_b],
+            text_key=text_key,
+            data={"kind": direct_session.kind},
+            now=now,
+        )
 
 
 def _queue_state_event(session: AsyncSession, direct_session: DirectSession) -> None:

@@ -33,7 +33,14 @@ class ClientEvent:
     channel_key: str | None = None
 
 
-DomainEvent = AccessChanged | SessionsRevoked | ClientEvent
+@dataclass(frozen=True)
+class PushQueued:
+    """The push outbox has a new entry."""
+
+    is_sos: bool
+
+
+DomainEvent = AccessChanged | SessionsRevoked | ClientEvent | PushQueued
 
 
 class EventPublisher(Protocol):

@@ -9,7 +9,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from walkie.errors import OwnershipTransferRequiredError
 from walkie.models import Channel, ChannelAccess, Membership, MembershipStatus, Role
 from walkie.schemas.members import MemberResponse
-from walkie.services import broadcasts, channel_moves, direct_sessions, locations, memberships, permissions
+from walkie.services import (
+    broadcasts,
+    channel_moves,
+    direct_sessions,
+    locations,
+    memberships,
+    permissions,
+    sos_alerts,
+)
 from walkie.services.presence import PresenceReader
 
 
@@ -87,4 +95,5 @@ async def end_membership(session: AsyncSession, *, membership: Membership, now: 
     await channel_moves.delete_pending_move(session, membership=membership)
     await broadcasts.delete_missed_broadcasts(session, membership=membership)
     await locations.erase_member_fixes(session, org_id=membership.org_id, user_id=membership.user_id)
+    await sos_alerts.erase_member_positions(session, membership=membership)
     memberships.queue_membership_change(session, org_id=membership.org_id, user_id=membership.user_id)

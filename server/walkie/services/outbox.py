@@ -6,7 +6,7 @@ from datetime import timedelta
 from typing import Generic, TypeVar
 
 import structlog
-from sqlalchemy import delete, select, update
+from sqlalchemy import ColumnElement, delete, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from walkie.adapters.clock import Clock
@@ -14,7 +14,6 @@ from walkie.database import Database, call_after_commit
 from walkie.models import OutboxEntry
 
 CONCURRENT_DELIVERY_COUNT = 4
-# An entry whose process stopped in the middle of an attempt becomes due again after this time.
 ATTEMPT_TIMEOUT = timedelta(minutes=2)
 CLOSE_TIMEOUT_S = 5
 
@@ -26,7 +25,9 @@ logger = structlog.get_logger()
 class Outbox(Generic[EntryT]):
     """Calls `deliver` at least once for each entry, until it raises no exception or the entry expires.
 
-    `retry_delays` holds the delay after each failed attempt; the last one repeats.
+    `retry_delays` holds the delay after each failed attempt; the last one repeats. An entry whose process
+    stopped in the middle of an attempt becomes due again after `attempt_timeout`. `condition` selects the
+    entries of this outbox when several share a table.
     """
 
     def __init__(
@@ -37,12 +38,16 @@ class Outbox(Generic[EntryT]):
         model: type[EntryT],
         deliver: Callable[[EntryT], Awaitable[None]],
         retry_delays: Sequence[timedelta],
+        attempt_timeout: timedelta = ATTEMPT_TIMEOUT,
+        condition: ColumnElement[bool] | None = None,
     ) -> None:
         self._database = database
         self._clock = clock
         self._model = model
         self._deliver = deliver
         self._retry_delays = retry_delays
+        self._attempt_timeout = attempt_timeout
+        self._condition = true() if condition is None else condition
         self._semaphore = asyncio.Semaphore(CONCURRENT_DELIVERY_COUNT)
         self._tasks: set[asyncio.Task[None]] = set()
 
@@ -55,6 +60,9 @@ class Outbox(Generic[EntryT]):
 
     def start_delivery(self) -> None:
         """Deliver the due entries in the background. A scheduled job calls this for the retries."""
+        # A task that still waits for the semaphore will find every entry that is due by then.
+        if len(self._tasks) > 2 * CONCURRENT_DELIVERY_COUNT:
+            return
         task = asyncio.create_task(self._deliver_due_entries())
         self._tasks.add(task)
         task.add_done_callback(self._tasks.discard)
@@ -83,14 +91,14 @@ class Outbox(Generic[EntryT]):
         async with self._database.begin() as session:
             entry = await session.scalar(
                 select(model)
-                .where(model.next_attempt_at <= now)
+                .where(model.next_attempt_at <= now, self._condition)
                 .order_by(model.next_attempt_at, model.id)
                 .limit(1)
                 .with_for_update(skip_locked=True)
             )
             if entry is not None:
                 entry.attempt_count += 1
-                entry.next_attempt_at = now + ATTEMPT_TIMEOUT
+                entry.next_attempt_at = now + self._attempt_timeout
         return entry
 
     async def _attempt_delivery(self, entry: EntryT) -> None:

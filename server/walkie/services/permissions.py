@@ -1,7 +1,7 @@
 """Who may do what. Each function takes an active membership."""
 
 from walkie.errors import ForbiddenError
-from walkie.models import Channel, Membership, Plan, Role
+from walkie.models import Channel, Membership, Plan, Role, SosAlert
 
 
 def is_supervisor(membership: Membership) -> bool:
@@ -14,6 +14,15 @@ def can_access_channel(membership: Membership, channel: Channel, *, has_access_r
         or has_access_row
         or is_supervisor(membership)
         or channel.created_by == membership.user_id
+    )
+
+
+def can_view_alert(membership: Membership, alert: SosAlert, *, has_access_row: bool) -> bool:
+    """`has_access_row` refers to the alert's channel."""
+    if is_supervisor(membership) or alert.user_id == membership.user_id:
+        return True
+    return alert.channel is not None and can_access_channel(
+        membership, alert.channel, has_access_row=has_access_row
     )
 
 
