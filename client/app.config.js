@@ -35,6 +35,8 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    // Without this file the app works, but Android issues no push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: resolveAsset('adaptive-icon.png'),
       monochromeImage: resolveAsset('adaptive-icon-monochrome.png'),

@@ -2,6 +2,7 @@ import { Redirect, Stack } from 'expo-router';
 
 import { useMe } from '~/api/me';
 import { ProfileSetup } from '~/components/account/profile-setup';
+import { CallFrame } from '~/components/direct/call-frame';
 import { PageStack } from '~/components/navigation/page-stack';
 import { PendingScreen } from '~/components/navigation/pending-screen';
 import { useSession } from '~/hooks/use-session';
@@ -15,8 +16,10 @@ export default function SessionLayout() {
   if (!meQuery.data) return <PendingScreen query={meQuery} />;
   if (meQuery.data.displayName === null) return <ProfileSetup user={meQuery.data} />;
   return (
-    <PageStack>
-      <Stack.Screen name="(organisation)" />
-    </PageStack>
+    <CallFrame>
+      <PageStack>
+        <Stack.Screen name="(organisation)" />
+      </PageStack>
+    </CallFrame>
   );
 }

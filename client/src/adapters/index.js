@@ -19,6 +19,7 @@ import { createNetwork } from './network';
 import { createNotifications } from './notifications';
 import { createPhotoPicker } from './photo-picker';
 import { createPlayback } from './playback';
+import { createPush } from './push';
 import { createSharing } from './sharing';
 import { createSignInBrowser } from './sign-in-browser';
 import { createSocketFactory } from './socket';
@@ -47,6 +48,7 @@ export function createAdapters() {
     notifications: createNotifications(),
     photoPicker: createPhotoPicker(),
     playback: createPlayback(),
+    push: createPush(),
     sharing: createSharing(),
     signInBrowser: createSignInBrowser(),
     socket: createSocketFactory(),

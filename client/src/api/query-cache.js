@@ -5,7 +5,14 @@ import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstac
 import { isTransientError } from './api-error';
 
 /** The lists that a cold start without a network shows. Locations and invites stay off the disk. */
-const PERSISTED_RESOURCES = ['me', 'organisations', 'members', 'channels', 'transmissions'];
+const PERSISTED_RESOURCES = [
+  'me',
+  'organisations',
+  'members',
+  'channels',
+  'transmissions',
+  'direct-sessions',
+];
 /** Change this when a persisted response changes shape. */
 const CACHE_VERSION = '1';
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;

@@ -8,6 +8,7 @@ import { isSupervisor } from '~/utils/permissions';
 export const TABS = [
   { name: 'index', href: '/', icon: 'radio', getLabel: (t) => t('navigation.channels'), hasTalkPane: true },
   { name: 'map', href: '/map', icon: 'map', getLabel: (t) => t('map.title'), isFullBleed: true },
+  { name: 'direct', href: '/direct', icon: 'user', getLabel: (t) => t('direct.title') },
   {
     name: 'admin',
     href: '/admin',

@@ -1,6 +1,7 @@
 import { startAudioRoute } from './audio-route';
 import { startBleButton } from './ble-button';
 import { startPttKey } from './ptt-key';
+import { startPushRegistration } from './push-registration';
 import { startTalkService } from './talk-service';
 
 function nameNotificationKinds({ adapters, i18n }) {
@@ -11,11 +12,12 @@ function nameNotificationKinds({ adapters, i18n }) {
   });
 }
 
-/** Connects the radio to the device: background service, audio route, hardware key and Bluetooth button. */
+/** Connects the radio to the device: background service, push, audio route, hardware key and Bluetooth button. */
 export function startDevice(runtime) {
   nameNotificationKinds(runtime);
   runtime.i18n.on('languageChanged', () => nameNotificationKinds(runtime));
   startTalkService(runtime);
+  startPushRegistration(runtime);
   return {
     audioRoute: startAudioRoute(runtime),
     pttKey: startPttKey(runtime),

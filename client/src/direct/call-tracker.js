@@ -95,9 +95,17 @@ export function createCallTracker({ api, radio, clock, getUserId }) {
   }
 
   /** Hides the call at once, so that it can be left without a connection, and then tells the server. */
-  function closeCall(id, closeAction) {
-    updateCall(id, { closeAction });
-    return syncCall(id);
+  async function closeCall(id, closeAction) {
+    if (calls.has(id)) {
+      updateCall(id, { closeAction });
+      await syncCall(id);
+    } else {
+      // A notification's button outlives the process that knew the call. After a failure the call rings out.
+      await sendSyncRequest({ id, closeAction }).then(
+        ({ data }) => applyReport(data),
+        () => {},
+      );
+    }
   }
 
   radio.onEvent('direct.state', ({ session }) => applyReport(session));

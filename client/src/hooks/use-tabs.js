@@ -3,13 +3,15 @@ import { router, useSegments } from 'expo-router';
 import { useOrganisation } from '~/api/organisations';
 import { TABS } from '~/constants/tabs';
 
+/** The talk screens are outside the tab navigator, but belong to a tab. */
+const TAB_NAMES_BY_DIRECTORY = { channels: 'index', 'direct-sessions': 'direct' };
+
 /** Returns the tabs that the user may see, the active one (undefined on a detail screen) and `openTab`. */
 export function useTabs() {
   const organisation = useOrganisation();
   const [, , groupName, routeName = 'index'] = useSegments();
   const isInsideTabs = groupName === '(tabs)';
-  // A channel's talk screen belongs to the Channels tab.
-  const activeName = isInsideTabs ? routeName : groupName === 'channels' && 'index';
+  const activeName = isInsideTabs ? routeName : TAB_NAMES_BY_DIRECTORY[groupName];
   const tabs = TABS.filter((tab) => tab.isVisible?.(organisation) ?? true);
 
   return {

@@ -25,4 +25,5 @@ export function startNotificationRouting(runtime) {
   }
 
   adapters.notifications.onPress(ROUTED_TOPIC, ({ data }) => openDestination(data));
+  if (adapters.push.isSupported) adapters.push.onPress(openDestination);
 }

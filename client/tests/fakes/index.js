@@ -14,6 +14,7 @@ import { createFakeMicrophone } from './microphone';
 import { createFakeNetwork } from './network';
 import { createFakeNotifications } from './notifications';
 import { createFakePlayback } from './playback';
+import { createFakePush } from './push';
 import { createFakeSocketFactory } from './socket';
 import { createFakePhotoPicker } from './photo-picker';
 import { createFakeSharing } from './sharing';
@@ -45,6 +46,7 @@ export function createFakeAdapters() {
     network: createFakeNetwork(),
     notifications: createFakeNotifications(),
     playback: createFakePlayback(),
+    push: createFakePush(),
     socket: createFakeSocketFactory(),
     photoPicker: createFakePhotoPicker(),
     sharing: createFakeSharing(),

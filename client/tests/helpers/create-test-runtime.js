@@ -30,6 +30,8 @@ export async function createTestRuntime({
   const adapters = { ...createFakeAdapters(), ...adapterOverrides };
   adapters.http.setRoutes({
     'POST /auth/refresh': { token: TOKEN },
+    'POST /devices': null,
+    'GET /orgs/:orgId/direct-sessions': { items: [], unseenMissedCount: 0 },
     'GET /me': user,
     'GET /orgs': { items: organisation ? [organisation] : [] },
     'GET /orgs/:orgId/members': { items: members },

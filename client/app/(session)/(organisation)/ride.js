@@ -2,18 +2,18 @@ import { Stack } from 'expo-router';
 
 import { RideView } from '~/components/talk/ride-view';
 import { useKeepAwake } from '~/hooks/use-keep-awake';
-import { useSelectedChannel } from '~/hooks/use-selected-channel';
+import { useTalkTarget } from '~/hooks/use-talk-target';
 import { navigateBack } from '~/utils/navigate-back';
 
 export default function RideScreen() {
-  const channel = useSelectedChannel();
+  const target = useTalkTarget();
   useKeepAwake();
 
   return (
     <>
       {/* A glove that slides during a hold must not swipe the screen away. */}
       <Stack.Screen options={{ gestureEnabled: false, animation: 'fade' }} />
-      <RideView channel={channel} onExit={() => navigateBack('/')} />
+      <RideView channel={target} onExit={() => navigateBack('/')} />
     </>
   );
 }

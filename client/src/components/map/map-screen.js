@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOrganisation } from '~/api/organisations';
+import { DirectTalkButton } from '~/components/direct/direct-talk-button';
 import { IconButton } from '~/components/icon-button';
 import { MapCanvas } from '~/components/map/map-canvas';
 import { MapListView } from '~/components/map/map-list-view';
@@ -133,7 +134,11 @@ export function MapScreen() {
               onCenter={tiles.isAvailable ? centerSelection : undefined}
               onShowTrail={tiles.isAvailable ? showTrail : undefined}
               onClose={() => setSelectedUserId(null)}
-            />
+            >
+              {selectedUserId === ownUserId ? null : (
+                <DirectTalkButton userId={selectedUserId} className="flex-1" />
+              )}
+            </MemberSheet>
           </View>
         ) : null}
       </View>

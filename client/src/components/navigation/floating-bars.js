@@ -7,8 +7,8 @@ import { TalkBar } from '~/components/talk/talk-bar';
 import { FLOATING_SHADOW, PAGE_PADDING } from '~/constants/theme';
 import { useTheme } from '~/contexts/theme-context';
 import { useIsWide } from '~/hooks/use-is-wide';
-import { useSelectedChannel } from '~/hooks/use-selected-channel';
 import { useTabs } from '~/hooks/use-tabs';
+import { useTalkTarget } from '~/hooks/use-talk-target';
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', start: 0, end: 0, bottom: 0, pointerEvents: 'box-none' },
@@ -21,8 +21,8 @@ export function FloatingBars({ onHeightChange }) {
   const { colors } = useTheme();
   const isWide = useIsWide();
   const { activeTab } = useTabs();
-  const channel = useSelectedChannel();
-  const hasTalkBar = Boolean(channel) && !(isWide && activeTab?.hasTalkPane);
+  const target = useTalkTarget();
+  const hasTalkBar = Boolean(target) && !(isWide && activeTab?.hasTalkPane);
   const hasBars = hasTalkBar || !isWide;
 
   return (
@@ -39,7 +39,7 @@ export function FloatingBars({ onHeightChange }) {
           className="w-full max-w-form gap-2 self-center px-3"
           style={{ marginBottom: Math.max(insets.bottom, PAGE_PADDING) }}
         >
-          {hasTalkBar ? <TalkBar channel={channel} /> : null}
+          {hasTalkBar ? <TalkBar target={target} /> : null}
           {isWide ? null : (
             <TabList
               className="h-16 flex-row rounded-[28px] bg-bar p-1.5"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useChannelMembers } from '~/api/channel-members';
+import { useTransmissions } from '~/api/transmissions';
 import { Card } from '~/components/card';
 import { SegmentedControl } from '~/components/segmented-control';
 import { ChannelMemberList } from '~/components/talk/channel-member-list';
@@ -13,6 +14,7 @@ import { RecentList } from '~/components/talk/recent-list';
 export function ChannelPanel({ channelId }) {
   const { t } = useTranslation();
   const [listName, setListName] = useState('recent');
+  const transmissionsQuery = useTransmissions(channelId);
   const membersQuery = useChannelMembers(channelId);
   const membersLabel = membersQuery.data
     ? t('talk.members.titleWithTotal', { total: membersQuery.data.length })
@@ -32,7 +34,7 @@ export function ChannelPanel({ channelId }) {
         />
       </View>
       {listName === 'recent' ? (
-        <RecentList channelId={channelId} />
+        <RecentList channelKey={channelId} query={transmissionsQuery} />
       ) : (
         <PanelQueryState query={membersQuery}>
           {(members) => <ChannelMemberList channelId={channelId} members={members} />}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { useTransmissions } from '~/api/transmissions';
 import { PanelMessage } from '~/components/talk/panel-message';
 import { PanelQueryState } from '~/components/talk/panel-query-state';
 import { TransmissionRow } from '~/components/talk/transmission-row';
@@ -14,11 +13,10 @@ function findReplay(replays, { speakerId, startedAt }) {
   );
 }
 
-/** The last transmissions of a channel, newest first. */
-export function RecentList({ channelId }) {
+/** The last transmissions of a channel or a direct session, from `query`, newest first. */
+export function RecentList({ channelKey, query }) {
   const { t } = useTranslation();
-  const query = useTransmissions(channelId);
-  const replays = useReplays(channelId);
+  const replays = useReplays(channelKey);
   const nowMs = useNow(60_000);
 
   return (

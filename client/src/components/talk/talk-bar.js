@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,14 +14,15 @@ import { Touchable } from '~/components/touchable';
 import { FLOATING_SHADOW } from '~/constants/theme';
 import { useOpenChannel } from '~/hooks/use-open-channel';
 
-/** Keeps the selected `channel` one press away on every tab. */
-export function TalkBar({ channel }) {
+/** Keeps `target`, from `useTalkTarget`, one press away on every tab. */
+export function TalkBar({ target }) {
   const { t } = useTranslation();
-  const view = usePttView(channel.id);
-  const replayControl = useReplayControl(channel.id);
+  const view = usePttView(target.id);
+  const replayControl = useReplayControl(target.id);
   const openChannel = useOpenChannel();
   const isHearingSpeaker = Boolean(view.speaker) && !view.isRefusal;
   const activeTone = isHearingSpeaker ? 'receiving' : view.tone;
+  const summary = target.isDirect && view.state === 'idle' ? t('direct.session.private') : view.summary;
 
   return (
     <View
@@ -29,12 +31,14 @@ export function TalkBar({ channel }) {
       style={FLOATING_SHADOW}
     >
       <Touchable
-        aria-label={t('talk.bar.label', { channel: channel.name, status: view.summary })}
-        onPress={() => openChannel(channel.id)}
+        aria-label={t('talk.bar.label', { channel: target.name, status: summary })}
+        onPress={() =>
+          target.isDirect ? router.navigate(`/direct-sessions/${target.id}`) : openChannel(target.id)
+        }
         className="min-h-[68px] flex-1 justify-center rounded-[28px] py-2 ps-4"
       >
         <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {channel.name}
+          {target.name}
         </Text>
         <View className="flex-row items-center gap-2">
           {isHearingSpeaker || view.isOnAir ? <LevelBars tone={activeTone} /> : null}
@@ -45,7 +49,7 @@ export function TalkBar({ channel }) {
             maxFontSizeMultiplier={1.4}
             className="shrink"
           >
-            {view.state === 'audioBlocked' ? view.label : view.summary}
+            {view.state === 'audioBlocked' ? view.label : summary}
           </Text>
         </View>
       </Touchable>

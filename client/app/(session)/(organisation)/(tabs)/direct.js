@@ -1,0 +1,1 @@
+export { DirectScreen as default } from '~/components/direct/direct-screen';

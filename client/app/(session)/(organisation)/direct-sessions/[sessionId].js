@@ -1,0 +1,1 @@
+export { DirectSessionScreen as default } from '~/components/direct/direct-session-screen';

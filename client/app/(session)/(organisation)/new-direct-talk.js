@@ -1,0 +1,1 @@
+export { MemberPickerScreen as default } from '~/components/direct/member-picker-screen';

@@ -1,0 +1,33 @@
+import {
+  addNotificationResponseReceivedListener,
+  addPushTokenListener,
+  clearLastNotificationResponse,
+  getDevicePushTokenAsync,
+  getLastNotificationResponse,
+} from 'expo-notifications';
+
+const convertToDevice = ({ data, type }) => ({ token: data, platform: type });
+
+/** Returns the phone's APNs or FCM registration, and the taps on remote notifications. */
+export function createPush() {
+  return {
+    isSupported: true,
+    /** Resolves to `{token, platform}`. It rejects on an Android build without `google-services.json`. */
+    getDevice: async () => convertToDevice(await getDevicePushTokenAsync()),
+    onDeviceChange(listener) {
+      const subscription = addPushTokenListener((token) => listener(convertToDevice(token)));
+      return () => subscription.remove();
+    },
+    /** Calls `listener` with the `data` of each tapped push, starting with the one that launched the app. */
+    onPress(listener) {
+      function handleResponse({ notification }) {
+        clearLastNotificationResponse();
+        listener(notification.request.content.data ?? {});
+      }
+      const subscription = addNotificationResponseReceivedListener(handleResponse);
+      const launchResponse = getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect, useSyncExternalStore } from 'react';
+
+import { useRuntime } from '~/contexts/runtime-context';
+
+/** Carries out the requests of `runtime.navigation.openScreen`. */
+export function useNavigationRequests() {
+  const { navigation } = useRuntime();
+  const request = useSyncExternalStore(navigation.subscribe, navigation.getRequest);
+  const pathname = usePathname();
+
+  useEffect(() => {
+    if (!request) return;
+    navigation.clearRequest();
+    const { href, isNewOrganisation } = request;
+    // The open screens show the previous organisation's channels and members.
+    if (isNewOrganisation) router.dismissTo('/');
+    // Ride mode talks to whoever the PTT key does, and a rider cannot find their way back to it.
+    else if (pathname === '/ride' || pathname === href) return;
+    if (href) router.navigate(href);
+  }, [navigation, request, pathname]);
+}
