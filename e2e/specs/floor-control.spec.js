@@ -93,7 +93,7 @@ test('acceptance check 11: without microphone permission PTT is disabled and set
 }) => {
   const page = await openApp({ user: team.speaker, path: `/channels/${team.channelId}`, permissions: [] });
 
-  await expect(page.getByText('Microphone is blocked').first()).toBeVisible();
+  await expect(page.getByTestId('talk-status').getByText('Microphone is blocked')).toBeVisible();
   await expect(getPttButton(page)).toBeDisabled();
   await page.getByRole('button', { name: 'Open settings' }).click();
   await expect(page.getByText('Allow the microphone')).toBeVisible();
