@@ -32,12 +32,13 @@ export function getAudioGraph() {
 async function startEngine() {
   if (!(await acquireAudioDevice())) return false;
   const { context, sources } = getAudioGraph();
+  // Starting a source first would start the device on the JavaScript thread.
+  await context.resume();
   if (!hasStartedSources) {
     // The library's default offset is -1, which its own validation rejects.
     Object.values(sources).forEach((source) => source.start(0, 0));
     hasStartedSources = true;
   }
-  await context.resume();
   return true;
 }
 
@@ -69,8 +70,10 @@ function stopEngine() {
   enqueueTask(releaseAudioDevice).catch(warnOfFailure);
 }
 
-/** Starts a suspended engine if it has holders. Resolves to false if the device is unavailable. */
+/** Starts a stopped engine if it has holders. Resolves to false if the device is unavailable. */
 export async function resumeAudioEngine() {
+  // The library stops the engine without an event when its restart after a route change fails.
+  startResult = null;
   return holders.size === 0 || ensureStarted();
 }
 
