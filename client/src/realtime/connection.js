@@ -51,7 +51,10 @@ export function createConnection({ socketFactory, clock, random, onStatus, onEve
     if (!socket) return;
     socket.onmessage = null;
     socket.onclose = null;
-    socket.close();
+    // React Native on Android ignores `close` during the handshake, and the socket then opens.
+    const closingSocket = socket;
+    closingSocket.onopen = () => closingSocket.close();
+    closingSocket.close();
     socket = null;
   }
 

@@ -14,6 +14,11 @@ function createFakeSocket(options) {
     isClosed: false,
     sentEvents: [],
     sentAudio: [],
+    /** As on Android, this opens a socket that was closed during its handshake. */
+    completeHandshake() {
+      socket.isClosed = false;
+      socket.onopen?.();
+    },
     accept: () => socket.receive({ type: 'ready' }),
     receive: (event) => socket.onmessage?.({ data: JSON.stringify(event) }),
     receiveAudio: (message) => socket.onmessage?.({ data: encodeAudioMessage(message) }),

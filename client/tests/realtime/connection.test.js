@@ -41,6 +41,17 @@ test('a successful connection resets the backoff', async () => {
   expect(measureRetryDelayMs(device)).toBe(1000);
 });
 
+test('closes a replaced socket whose handshake completes later', async () => {
+  const device = await createTestRadio();
+  measureRetryDelayMs(device);
+  const replacedSocket = device.getSocket();
+  device.radio.reconnect();
+
+  replacedSocket.completeHandshake();
+
+  expect(replacedSocket.isClosed).toBe(true);
+});
+
 test('stays offline during a retry, and announces only the loss and the return', async () => {
   const device = await createTestRadio();
   measureRetryDelayMs(device);
