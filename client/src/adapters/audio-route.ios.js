@@ -13,7 +13,7 @@ const PORT_TYPES_BY_ROUTE = {
 const findPort = (ports, route) =>
   ports.find(({ category }) => PORT_TYPES_BY_ROUTE[route].includes(category));
 
-/** Returns iOS's route selection. In voice chat mode the output follows the preferred input. */
+/** Returns iOS's route selection. Selecting a headset's input selects its output too. */
 export function createAudioRoute() {
   return {
     isSupported: true,

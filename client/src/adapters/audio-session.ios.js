@@ -5,7 +5,7 @@ import { createTimeout } from '~/utils/timeout';
 
 import { createAppState } from './app-state';
 import { createClock } from './clock';
-import { configureAudioSession } from './phone-audio/device';
+import { configureAudioSession, isSessionExclusive } from './phone-audio/device';
 import {
   holdAudioEngine,
   releaseAudioEngine,
@@ -27,32 +27,44 @@ export function createAudioSession() {
     interruptions.emit(value);
   }
 
-  async function resumeSession() {
+  async function resumeSession({ isMixingForced }) {
+    configureAudioSession({ isMixingForced });
     const isRunning = await resumeAudioEngine();
-    if (isRunning) retryTimeout.cancel();
-    else retryTimeout.start(resumeSession, RESUME_RETRY_INTERVAL_MS);
     setInterrupted(!isRunning);
+    return isRunning;
+  }
+
+  async function resumeWithRetries({ isMixingForced = false } = {}) {
+    retryTimeout.cancel();
+    if (await resumeSession({ isMixingForced })) return;
+    // In the background, iOS refuses an exclusive session while another app plays.
+    retryTimeout.start(() => resumeWithRetries({ isMixingForced: true }), RESUME_RETRY_INTERVAL_MS);
+  }
+
+  function handleInterruptionStart() {
+    suspendAudioEngine();
+    setInterrupted(true);
+    if (!isSessionExclusive()) return;
+    // Music interrupts an exclusive session and sends no end. A mixing session can run beside music,
+    // and fails to activate during a phone call.
+    retryTimeout.start(() => resumeSession({ isMixingForced: true }), RESUME_RETRY_INTERVAL_MS);
   }
 
   AudioManager.observeAudioInterruptions(true);
   AudioManager.addSystemEventListener('interruption', ({ type }) => {
-    if (type === 'ended') {
-      resumeSession();
-      return;
-    }
-    suspendAudioEngine();
-    setInterrupted(true);
+    if (type === 'began') handleInterruptionStart();
+    else if (isInterrupted) resumeWithRetries();
   });
   // iOS does not end every interruption that it begins.
   createAppState().subscribe((isActive) => {
-    if (isActive && isInterrupted) resumeSession();
+    if (isActive) resumeWithRetries();
   });
 
   return {
     setActive(isActive) {
       if (isActive) holdAudioEngine('duty');
       else releaseAudioEngine('duty');
-      resumeSession();
+      resumeWithRetries();
     },
     setVoiceActive: (isVoiceActive) => configureAudioSession({ isVoiceActive }),
     onInterruption: interruptions.subscribe,

@@ -11,7 +11,7 @@ export function createHardwareKeys() {
       return () => subscription.remove();
     },
     setSources({ mediaKeys }) {
-      configureAudioSession({ isNowPlayingApp: mediaKeys });
+      configureAudioSession({ needsMediaKeys: mediaKeys });
       WalkieDevice.setMediaKeysEnabled(mediaKeys);
     },
   };

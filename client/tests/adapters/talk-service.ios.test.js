@@ -2,6 +2,11 @@ import { installPhone, startPhone } from '../helpers/start-phone';
 
 const isInterrupted = (phone) => phone.runtime.radio.getSnapshot().isInterrupted;
 
+/** The adapter and the library both log a refused activation. */
+function silenceActivationLogs() {
+  for (const method of ['warn', 'log']) jest.spyOn(console, method).mockImplementation(() => {});
+}
+
 test('keeps the audio engine running on duty, with the microphone closed', async () => {
   const phone = await startPhone();
 
@@ -57,6 +62,7 @@ describe('talk while locked', () => {
   });
 
   test('still transmits after a phone call', async () => {
+    silenceActivationLogs();
     const phone = await startPhone({ settings });
     phone.appState.setActive(false);
     phone.setPhoneCall(true);
@@ -88,6 +94,77 @@ test('mixes with other audio unless a headset button is mapped', async () => {
   expect(phone.audio.state.sessionOptions).not.toContain('mixWithOthers');
 });
 
+describe('with a headset button mapped', () => {
+  const isMixing = (phone) => phone.audio.state.sessionOptions.includes('mixWithOthers');
+
+  async function startInBackground() {
+    silenceActivationLogs();
+    const phone = await startPhone({ settings: { pttKeyCode: 85 } });
+    phone.appState.setActive(false);
+    return phone;
+  }
+
+  function startMusic(phone) {
+    phone.audio.state.requiresMixing = true;
+    phone.audio.emit('interruption', { type: 'began', shouldResume: false });
+    return phone.advance(1100);
+  }
+
+  test('reception resumes beside music that another app starts', async () => {
+    const phone = await startInBackground();
+
+    await startMusic(phone);
+
+    expect([isInterrupted(phone), phone.audio.state.isRunning]).toEqual([false, true]);
+  });
+
+  test('the return to the foreground makes the session exclusive again', async () => {
+    const phone = await startInBackground();
+    await startMusic(phone);
+
+    phone.audio.state.requiresMixing = false;
+    phone.appState.setActive(true);
+    await phone.advance(0);
+
+    expect(isMixing(phone)).toBe(false);
+  });
+
+  test('a phone call pauses reception, and its end restores the exclusive session', async () => {
+    const phone = await startInBackground();
+    phone.setPhoneCall(true);
+    await phone.advance(5000);
+    expect(isInterrupted(phone)).toBe(true);
+
+    phone.setPhoneCall(false);
+    await phone.advance(0);
+
+    expect([isInterrupted(phone), isMixing(phone)]).toEqual([false, false]);
+  });
+
+  test('reception resumes beside music that restarts after a phone call', async () => {
+    const phone = await startInBackground();
+    phone.setPhoneCall(true);
+    await phone.advance(5000);
+
+    phone.audio.state.requiresMixing = true;
+    phone.setPhoneCall(false);
+    await phone.advance(1100);
+
+    expect([isInterrupted(phone), phone.audio.state.isRunning]).toEqual([false, true]);
+  });
+});
+
+test('an engine that stopped without an event restarts on the return to the foreground', async () => {
+  const phone = await startPhone();
+  phone.appState.setActive(false);
+  phone.audio.state.isRunning = false;
+
+  phone.appState.setActive(true);
+  await phone.advance(0);
+
+  expect(phone.audio.state.isRunning).toBe(true);
+});
+
 test('the earpiece route turns the speaker off', async () => {
   const phone = await startPhone();
   expect(phone.audio.state.sessionOptions).toContain('defaultToSpeaker');
@@ -108,8 +185,7 @@ test('an interruption that never ends is cleared by the return to the foreground
 });
 
 test('going on duty during a call starts listening when the call ends', async () => {
-  // The adapter and the library both log the refused activation.
-  for (const method of ['warn', 'log']) jest.spyOn(console, method).mockImplementation(() => {});
+  silenceActivationLogs();
   const installedPhone = installPhone();
   installedPhone.audio.state.hasCallPriority = true;
   const phone = await startPhone({ phone: installedPhone });

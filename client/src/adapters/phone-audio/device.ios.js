@@ -2,11 +2,20 @@ import { AudioManager } from 'react-native-audio-api';
 
 export const CAN_START_CAPTURE_IN_BACKGROUND = false;
 
-const configuration = { usesEarpiece: false, isVoiceActive: false, isNowPlayingApp: false };
+const configuration = {
+  usesEarpiece: false,
+  isVoiceActive: false,
+  needsMediaKeys: false,
+  isMixingForced: false,
+};
+
+/** iOS sends headset buttons only to an app whose session does not mix with others. */
+export function isSessionExclusive() {
+  return configuration.needsMediaKeys && !configuration.isMixingForced;
+}
 
 function getMixingOptions() {
-  // iOS sends headset buttons only to an app whose session does not mix with others.
-  if (configuration.isNowPlayingApp) return [];
+  if (isSessionExclusive()) return [];
   return configuration.isVoiceActive ? ['mixWithOthers', 'duckOthers'] : ['mixWithOthers'];
 }
 
@@ -15,7 +24,8 @@ export function configureAudioSession(patch) {
   Object.assign(configuration, patch);
   AudioManager.setAudioSessionOptions({
     iosCategory: 'playAndRecord',
-    iosMode: 'voiceChat',
+    // The library never enables voice processing, and without it `voiceChat` lowers the playback level.
+    iosMode: 'default',
     iosOptions: [
       'allowBluetoothHFP',
       ...(configuration.usesEarpiece ? [] : ['defaultToSpeaker']),

@@ -71,6 +71,8 @@ export function installFakeAudioApi() {
     isRecording: false,
     isSessionActive: false,
     hasCallPriority: false,
+    /** Another app plays while this one is in the background, so only a mixing session can activate. */
+    requiresMixing: false,
     recorderError: null,
     sessionOptions: [],
     inputs: [{ id: 'built-in', category: 'MicrophoneBuiltIn', name: 'iPhone Microphone' }],
@@ -135,7 +137,9 @@ export function installFakeAudioApi() {
     observeAudioInterruptions() {},
     setAudioSessionOptions: (_category, _mode, options) => void (state.sessionOptions = options),
     async setAudioSessionActivity(isActive) {
-      if (isActive && state.hasCallPriority) throw new Error('Failed to set audio session active state');
+      const isRefused =
+        state.hasCallPriority || (state.requiresMixing && !state.sessionOptions.includes('mixWithOthers'));
+      if (isActive && isRefused) throw new Error('Failed to set audio session active state');
       state.isSessionActive = isActive;
       // AudioAPIModule.mm stops the recorder before it deactivates the session.
       state.isRecording &&= isActive;
