@@ -3,6 +3,7 @@ import { createQueryCache } from '~/api/query-cache';
 import { pruneSelection } from '~/api/prune-selection';
 import { startDevice } from '~/device';
 import { startDirectTalk } from '~/direct/direct-talk';
+import { startDispatch } from '~/dispatch';
 import { createI18n } from '~/lang/i18n';
 import { startLocationSharing } from '~/location/location-sharing';
 import { createNavigation } from '~/navigation/navigation';
@@ -46,6 +47,7 @@ export function createRuntime(adapters) {
   runtime.locationSharing = startLocationSharing(runtime);
   runtime.navigation = createNavigation(runtime);
   runtime.directTalk = startDirectTalk(runtime);
+  startDispatch(runtime);
   startNotificationRouting(runtime);
   return runtime;
 }

@@ -2,7 +2,13 @@ import { Icon } from '~/components/icon';
 import { Touchable } from '~/components/touchable';
 import { FLOATING_SHADOW } from '~/constants/theme';
 
-const VARIANT_CLASSES = { card: 'bg-card', plain: '', tint: 'bg-tint', floating: 'bg-bar' };
+const VARIANT_CLASSES = {
+  card: 'bg-card',
+  plain: '',
+  tint: 'bg-tint',
+  floating: 'bg-bar',
+  primary: 'bg-primary',
+};
 
 /** A round 44-point button. `label` is its accessibility label. */
 export function IconButton({ icon, label, variant = 'card', tone, iconSize = 20, className = '', ...props }) {

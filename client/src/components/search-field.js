@@ -7,7 +7,7 @@ import { IconButton } from '~/components/icon-button';
 import { useTheme } from '~/contexts/theme-context';
 
 /** A filter field with a clear button. `surface` is its own background: 'page' when it is inside a card. */
-export function SearchField({ value, onChangeText, placeholder, surface = 'card' }) {
+export function SearchField({ value, onChangeText, placeholder, surface = 'card', onFocus }) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -22,7 +22,10 @@ export function SearchField({ value, onChangeText, placeholder, surface = 'card'
         aria-label={placeholder}
         value={value}
         onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setIsFocused(false)}
         placeholder={placeholder}
         placeholderTextColor={colors.muted}

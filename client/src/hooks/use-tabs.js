@@ -3,8 +3,8 @@ import { router, useSegments } from 'expo-router';
 import { useOrganisation } from '~/api/organisations';
 import { TABS } from '~/constants/tabs';
 
-/** The talk screens are outside the tab navigator, but belong to a tab. */
-const TAB_NAMES_BY_DIRECTORY = { channels: 'index', 'direct-sessions': 'direct' };
+/** These screens are outside the tab navigator, but belong to a tab. */
+const TAB_NAMES_BY_DIRECTORY = { channels: 'index', 'direct-sessions': 'direct', '(supervisor)': 'admin' };
 
 /** Returns the tabs that the user may see, the active one (undefined on a detail screen) and `openTab`. */
 export function useTabs() {

@@ -9,7 +9,9 @@ const DESTINATIONS = new Map([
   ['sos', { isOverlay: true }],
   ['direct.ringing', { isOverlay: true }],
   ['direct.missed', { href: '/direct' }],
+  ['broadcast.live', {}],
   ['broadcast.missed', {}],
+  ['channel.moved', {}],
 ]);
 
 /** Opens the screen for a tapped push or local notification, also one that launched the app. */

@@ -42,6 +42,7 @@ export function createRadio(adapters, { random = Math.random } = {}) {
   /** @type {RadioConfig} */
   let config = { endpoint: null, selectedChannelKey: null, scanChannelKeys: [], onDuty: true };
   let transmitChannelKey = null;
+  let targetOverride = null;
   let microphoneTest = null;
   let isForeground = true;
   let isSessionActive = false;
@@ -92,7 +93,7 @@ export function createRadio(adapters, { random = Math.random } = {}) {
     const { selectedChannelKey, directChannelKey, isOnDuty } = state.get();
     const topics = isForeground ? [...new Set([...topicWatchers].map(({ topic }) => topic))].sort() : [];
     if (!isOnDuty)
-      return subscriptions.setDesired({ channelKey: null, directKey: null, scanKeys: [], topics });
+      return subscriptions.setDesired({ channelKey: null, directKey: null, scanKeys: [], topics, isOnDuty });
     // The floor needs a subscription, so a transmission's channel stands in for the selected one until it ends.
     const subscribedKeys = [null, BROADCAST_KEY, directChannelKey, ...config.scanChannelKeys];
     const channelKey = subscribedKeys.includes(transmitChannelKey) ? selectedChannelKey : transmitChannelKey;
@@ -101,6 +102,7 @@ export function createRadio(adapters, { random = Math.random } = {}) {
       directKey: directChannelKey,
       scanKeys: config.scanChannelKeys,
       topics,
+      isOnDuty,
     });
   }
 
@@ -156,7 +158,9 @@ export function createRadio(adapters, { random = Math.random } = {}) {
   }
 
   function startPress({ source, target, isLatched }) {
-    const channelKey = target?.channelKey ?? state.get().targetChannelKey;
+    // In the background nothing shows the override, so a key talks where it usually does.
+    const overrideKey = isForeground ? targetOverride?.channelKey : undefined;
+    const channelKey = target?.channelKey ?? overrideKey ?? state.get().targetChannelKey;
     // With the phone in a pocket, the cue is the only sign that nobody will hear.
     if (getDisabledReason(state.get(), channelKey)) return cues.playCue('error');
     microphoneTest?.stop();
@@ -197,6 +201,14 @@ export function createRadio(adapters, { random = Math.random } = {}) {
     if (directChannelKey !== session?.id && transmitter.getChannelKey() === directChannelKey)
       transmitter.abort();
     updateSelection({ directChannelKey: session?.id ?? null });
+  }
+
+  /** Sends presses that have no target to `target`, in the foreground, until the returned function is called. */
+  function overrideTarget(target) {
+    targetOverride = target;
+    return () => {
+      if (targetOverride === target) targetOverride = null;
+    };
   }
 
   /** Receives the `overview` or `loc` events, in the foreground, until the returned function is called. */
@@ -248,6 +260,7 @@ export function createRadio(adapters, { random = Math.random } = {}) {
     cancel: input.release,
     interceptPress: input.interceptPress,
     setDirectSession,
+    overrideTarget,
     watchTopic,
     onEvent,
     sendEvent: connection.sendEvent,

@@ -1,6 +1,7 @@
 import { getSelectedChannelId } from '~/redux/settings-slice';
 
 import { createRadio } from './radio';
+import { BROADCAST_KEY } from './radio-state';
 
 function getEndpoint({ session, store, getServerUrl }) {
   const { userId } = session.getSnapshot();
@@ -36,7 +37,10 @@ export function startRadio(runtime) {
   store.subscribe(applyConfig);
   session.subscribe(applyConfig);
   radio.onEvent('resource.changed', ({ resource }) => invalidate(resource));
-  radio.onEvent('transmission.logged', ({ channelKey }) => invalidate('transmissions', channelKey));
+  radio.onEvent('transmission.logged', ({ channelKey }) =>
+    // Every channel's log lists the broadcasts.
+    channelKey === BROADCAST_KEY ? invalidate('transmissions') : invalidate('transmissions', channelKey),
+  );
   // No event reported what changed while the socket was closed or the channel was not joined.
   radio.onEvent('connected', ({ isReconnect }) => isReconnect && queryClient.invalidateQueries());
   radio.onEvent('joined', ({ channelKey }) => invalidate('transmissions', channelKey));

@@ -1,4 +1,4 @@
-const NOTHING = { channelKey: null, directKey: null, scanKeys: [], topics: [] };
+const NOTHING = { channelKey: null, directKey: null, scanKeys: [], topics: [], isOnDuty: true };
 
 const isSameList = (first, second) => first.join() === second.join();
 
@@ -12,7 +12,8 @@ export function createSubscriptions({ sendEvent }) {
     if (!isOnline) return;
     const previous = sent;
     sent = desired;
-    const { channelKey, directKey, scanKeys, topics } = desired;
+    const { channelKey, directKey, scanKeys, topics, isOnDuty } = desired;
+    if (isOnDuty !== previous.isOnDuty) sendEvent({ type: 'duty', isOnDuty });
     // `join` replaces the selected channel, but adds a direct session beside the previous one.
     const leavesChannel = previous.channelKey && !channelKey;
     if (leavesChannel) sendEvent({ type: 'leave', channelKey: previous.channelKey });
@@ -27,7 +28,7 @@ export function createSubscriptions({ sendEvent }) {
     if (!isSameList(topics, previous.topics)) sendEvent({ type: 'watch', topics });
   }
 
-  /** @param {{channelKey: ?string, directKey: ?string, scanKeys: string[], topics: string[]}} nextDesired */
+  /** @param {typeof NOTHING} nextDesired */
   function setDesired(nextDesired) {
     desired = nextDesired;
     synchronise();

@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { PERSIST, FLUSH, persistReducer, persistStore } from 'redux-persist';
 
+import { broadcastsSlice } from './broadcasts-slice';
 import { settingsSlice } from './settings-slice';
 import { toastsSlice } from './toasts-slice';
 
@@ -12,6 +13,7 @@ export function createStore(storage) {
 
   const store = configureStore({
     reducer: {
+      broadcasts: persistSlice(broadcastsSlice, 1),
       settings: persistSlice(settingsSlice, 1),
       toasts: toastsSlice.reducer,
     },

@@ -51,6 +51,7 @@ test('off duty leaves every channel and ends the audio session', async () => {
   const events = await recordEvents(device, () => device.reconfigure({ onDuty: false }));
 
   expect(events).toEqual([
+    { type: 'duty', isOnDuty: false },
     { type: 'leave', channelKey: 'yard' },
     { type: 'scan', channelKeys: [] },
   ]);

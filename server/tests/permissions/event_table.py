@@ -34,6 +34,7 @@ SCAN = {"type": "scan", "channelKeys": ["{channel_id}"]}
 EVENT_TABLE = [
     Row((OK, OK, OK), [{"type": "heartbeat"}]),
     Row((OK, OK, OK), [{"type": "watch", "topics": ["overview", "loc"]}]),
+    Row((OK, OK, OK), [{"type": "duty", "isOnDuty": False}]),
     Row((OK, OK, OK), [JOIN]),
     Row((OK, OK, HIDDEN), [JOIN], scene.use_private_channel),
     Row((HIDDEN, HIDDEN, OK), [build_event("join", "{direct_id}")], scene.talk_with_member),

@@ -144,3 +144,13 @@ async def test_broadcast_under_1_s_is_neither_logged_nor_reported(sockets, clock
     await sockets.wait_until_idle()
 
     assert await sender.drain("transmission.logged", "broadcast.report") == []
+
+
+async def test_off_duty_member_is_reported_as_missed(sockets, team, clock, sender, listener):
+    member = await sockets.connect(team.member, team.org_id)
+    await member.send("duty", isOnDuty=False)
+    await member.synchronise()
+
+    await send_broadcast(sender, clock, 5000)
+
+    assert (await sender.receive("broadcast.report"))["missedUserIds"] == [team.member.id]

@@ -26,6 +26,7 @@ class Connection:
     close_socket: Callable[[DomainError], None]
     id: str = field(default_factory=lambda: uuid.uuid4().hex)
     is_open: bool = True
+    is_on_duty: bool = True
 
     selected_key: str | None = None
     direct_key: str | None = None

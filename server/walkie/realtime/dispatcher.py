@@ -75,6 +75,8 @@ class Dispatcher:
                 subscriptions.leave_channel(organisation, connection, event.channel_key)
             case events.ScanRequest():
                 subscriptions.set_scan_channels(organisation, connection, event.channel_keys)
+            case events.DutyRequest():
+                connection.is_on_duty = event.is_on_duty
             case events.WatchRequest():
                 connection.topics = tuple(set(event.topics))
                 if "overview" in connection.topics:

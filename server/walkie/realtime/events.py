@@ -74,6 +74,11 @@ class FloorReleaseRequest(Schema):
     channel_key: Identifier
 
 
+class DutyRequest(Schema):
+    type: Literal["duty"] = "duty"
+    is_on_duty: bool
+
+
 class WatchRequest(Schema):
     type: Literal["watch"] = "watch"
     topics: list[Literal["overview", "loc"]]
@@ -202,6 +207,7 @@ ClientMessage = Annotated[
     | FloorRequest
     | FloorReleaseRequest
     | WatchRequest
+    | DutyRequest
     | MoveAcknowledgement
     | LocationRequest
     | SosRequest

@@ -102,7 +102,7 @@ class FloorControl:
             speaker=speaker,
             subscribers=subscribers,
             renewed_at_ms=floor.granted_at_ms,
-            initial_user_ids=frozenset(subscribers.get_user_ids()),
+            initial_user_ids=subscribers.get_listener_ids(),
         )
         speaker.stream = self._streams[floor.channel_key] = stream
         speaker.send_event(_build_grant(floor, is_own=True, request_id=request_id))

@@ -23,6 +23,10 @@ class Subscribers:
     def get_user_ids(self) -> list[str]:
         return list(self._connection_counts)
 
+    def get_listener_ids(self) -> frozenset[str]:
+        """Return the users with a connection that plays what it receives."""
+        return frozenset(connection.user_id for connection in self if connection.is_on_duty)
+
     def get_user_count(self) -> int:
         return len(self._connection_counts)
 

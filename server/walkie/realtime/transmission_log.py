@@ -38,7 +38,7 @@ class TransmissionLog:
         if stream.floor.kind is FloorKind.BROADCAST and duration_ms < limits.BROADCAST_MIN_DURATION_MS:
             return
         # A member who heard only a part counts as having missed a broadcast.
-        listener_ids = stream.initial_user_ids.intersection(stream.subscribers.get_user_ids())
+        listener_ids = stream.initial_user_ids.intersection(stream.subscribers.get_listener_ids())
         self._tasks.start_task(
             self._store_transmission(stream.speaker.org_id, stream.floor, duration_ms, listener_ids)
         )

@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { useOrganisations } from '~/api/organisations';
+import { BroadcastFrame } from '~/components/broadcast/broadcast-frame';
 import { DismissTo } from '~/components/navigation/dismiss-to';
 import { NavigationFrame } from '~/components/navigation/navigation-frame';
 import { PageStack } from '~/components/navigation/page-stack';
@@ -22,7 +23,9 @@ export default function OrganisationLayout() {
   return (
     <OrganisationContext key={organisation.id} value={organisation}>
       <NavigationFrame>
-        <PageStack />
+        <BroadcastFrame>
+          <PageStack />
+        </BroadcastFrame>
       </NavigationFrame>
     </OrganisationContext>
   );

@@ -6,6 +6,7 @@ import { useMember } from '~/api/members';
 import { Badge } from '~/components/badge';
 import { Icon } from '~/components/icon';
 import { ListRow } from '~/components/list-row';
+import { MissedSpeechButton } from '~/components/scan/missed-speech-button';
 import { LevelBars } from '~/components/talk/level-bars';
 import { Text } from '~/components/text';
 import { useChannelActivity } from '~/hooks/use-channel-activity';
@@ -16,7 +17,7 @@ import { formatRelativeTime } from '~/utils/format-time';
 export function ChannelRow({ channel, isSelected, isScanned, nowMs, onPress }) {
   const { t } = useTranslation();
   const { userId } = useSession();
-  const { speakerId, onlineCount = channel.onlineCount } = useChannelActivity(channel.id);
+  const { speakerId, onlineCount = channel.onlineCount, missedCount } = useChannelActivity(channel.id);
   const { lastTransmission } = channel;
   const speaker = useMember(channel.orgId, speakerId ?? lastTransmission?.speakerId);
   useRecordLastSpeaker(channel, speakerId);
@@ -35,6 +36,8 @@ export function ChannelRow({ channel, isSelected, isScanned, nowMs, onPress }) {
     channel.isPrivate && t('channels.private'),
     t('channels.online', { count: onlineCount }),
     activityText,
+    isScanned && t('channels.scan'),
+    missedCount > 0 && t('scan.missed', { count: missedCount }),
     isSelected && t('channels.selected'),
   ];
   const speakingIndicator = (
@@ -45,12 +48,18 @@ export function ChannelRow({ channel, isSelected, isScanned, nowMs, onPress }) {
       </Text>
     </View>
   );
+  const missedIndicator =
+    missedCount > 0 ? (
+      <Text variant="caption" tone="warning" numberOfLines={1}>
+        {t('scan.missedActivity', { count: missedCount, activity: activityText })}
+      </Text>
+    ) : null;
 
   return (
     <ListRow
       icon={channel.isPrivate ? 'lock' : 'radio'}
       title={channel.name}
-      subtitle={speakerId ? speakingIndicator : activityText}
+      subtitle={speakerId ? speakingIndicator : (missedIndicator ?? activityText)}
       badge={isScanned ? <Badge label={t('channels.scan')} /> : null}
       trailing={
         <View className="flex-row items-center gap-1">
@@ -60,6 +69,7 @@ export function ChannelRow({ channel, isSelected, isScanned, nowMs, onPress }) {
           </Text>
         </View>
       }
+      actions={missedCount > 0 ? <MissedSpeechButton channel={channel} /> : null}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       isSelected={isSelected}
       onPress={onPress}

@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TabList } from '~/components/navigation/tab-list';
+import { ScanBar } from '~/components/scan/scan-bar';
 import { TalkBar } from '~/components/talk/talk-bar';
 import { FLOATING_SHADOW, PAGE_PADDING } from '~/constants/theme';
 import { useTheme } from '~/contexts/theme-context';
+import { useHasConsole } from '~/hooks/use-has-console';
 import { useIsWide } from '~/hooks/use-is-wide';
 import { useTabs } from '~/hooks/use-tabs';
 import { useTalkTarget } from '~/hooks/use-talk-target';
@@ -22,7 +24,8 @@ export function FloatingBars({ onHeightChange }) {
   const isWide = useIsWide();
   const { activeTab } = useTabs();
   const target = useTalkTarget();
-  const hasTalkBar = Boolean(target) && !(isWide && activeTab?.hasTalkPane);
+  const isConsole = useHasConsole() && activeTab?.name === 'admin';
+  const hasTalkBar = Boolean(target) && !isConsole && !(isWide && activeTab?.hasTalkPane);
   const hasBars = hasTalkBar || !isWide;
 
   return (
@@ -39,6 +42,7 @@ export function FloatingBars({ onHeightChange }) {
           className="w-full max-w-form gap-2 self-center px-3"
           style={{ marginBottom: Math.max(insets.bottom, PAGE_PADDING) }}
         >
+          {hasTalkBar ? <ScanBar /> : null}
           {hasTalkBar ? <TalkBar target={target} /> : null}
           {isWide ? null : (
             <TabList

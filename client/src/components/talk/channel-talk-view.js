@@ -6,6 +6,8 @@ import { useOrganisation } from '~/api/organisations';
 import { useTransmissions } from '~/api/transmissions';
 import { Header } from '~/components/header';
 import { IconButton } from '~/components/icon-button';
+import { ScanBar } from '~/components/scan/scan-bar';
+import { ScanControl } from '~/components/scan/scan-control';
 import { Screen } from '~/components/screen';
 import { AudioRouteControl } from '~/components/talk/audio-route-control';
 import { ChannelPanel } from '~/components/talk/channel-panel';
@@ -66,10 +68,16 @@ export function ChannelTalkView({ channel, backHref }) {
           channelKey={channel.id}
           listenerCount={Math.max(0, onlineCount - 1)}
           idleDetail={lastTransmissionText}
-          panel={<ChannelPanel channelId={channel.id} />}
+          panel={
+            <View className="flex-1 gap-2">
+              <ChannelPanel channelId={channel.id} />
+              <ScanBar />
+            </View>
+          }
           controls={
             <>
               <TalkControl {...replayControl} />
+              <ScanControl />
               <AudioRouteControl />
               <TalkControl
                 icon="maximize"

@@ -32,7 +32,7 @@ export function LiveStatus({ view, listenerCount }) {
   return (
     <StatusLine
       leading={<Avatar {...(view.speaker ?? self).avatarProps} size={52} />}
-      title={view.isOnAir ? t('talk.status.transmitting') : view.speaker.name}
+      title={view.isOnAir ? view.summary : view.speaker.name}
       detail={
         view.isOnAir
           ? describeAudience({ t, listenerCount, duration })

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GradientFill } from '~/components/gradient-fill';
 import { Icon } from '~/components/icon';
+import { ScanBar } from '~/components/scan/scan-bar';
 import { PttSurface } from '~/components/talk/ptt-surface';
 import { RecoveryButton } from '~/components/talk/recovery-button';
 import { SecondsLeft } from '~/components/talk/seconds-left';
@@ -77,8 +78,15 @@ export function RideView({ channel, onExit }) {
           {t('talk.ride.exit')}
         </Text>
       </Touchable>
-      <View className="absolute self-center" style={{ bottom: insets.bottom + 2 * PAGE_PADDING }}>
-        <RecoveryButton state={view.state} />
+      <View
+        pointerEvents="box-none"
+        className="absolute w-full max-w-form gap-2 self-center px-6"
+        style={{ bottom: insets.bottom + 2 * PAGE_PADDING }}
+      >
+        <ScanBar />
+        <View className="self-center">
+          <RecoveryButton state={view.state} />
+        </View>
       </View>
     </View>
   );

@@ -22,7 +22,7 @@ function getButtonSize({ width, height, isShort, isDisabled }) {
  * `panel` takes the spare height, or a column of its own on a desktop. `controls` are TalkControls.
  * The other props are those of TalkStatus.
  */
-export function TalkPane({ channelKey, target, panel, controls, ...statusProps }) {
+export function TalkPane({ channelKey, target, panel, controls, listenerCount, ...statusProps }) {
   const view = usePttView(channelKey);
   const { width, height, fontScale } = useWindowDimensions();
   const isWide = useIsWide();
@@ -35,7 +35,11 @@ export function TalkPane({ channelKey, target, panel, controls, ...statusProps }
     <View className="flex-1 flex-row gap-3">
       <View className={`flex-1 gap-2 rounded-2xl ${isDesktop ? 'bg-card p-2 pb-6' : ''}`}>
         <Card className={`px-3 ${isShort ? 'py-2' : 'py-3.5'}`}>
-          <TalkStatus view={view} {...statusProps} />
+          <TalkStatus
+            view={view}
+            listenerCount={view.channelKey === channelKey ? listenerCount : undefined}
+            {...statusProps}
+          />
         </Card>
         {hasInlinePanel ? panel : null}
         <View className={`justify-center gap-5 ${isShort ? '' : 'py-6'} ${hasInlinePanel ? '' : 'flex-1'}`}>

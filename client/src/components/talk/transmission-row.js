@@ -9,13 +9,20 @@ import { useRadio } from '~/hooks/use-radio';
 import { useSpeaker } from '~/hooks/use-speaker';
 import { formatDuration, formatTimeOrDate } from '~/utils/format-time';
 
-/** One logged transmission. It has a play button when this device still holds its audio in `replay`. */
-export function TransmissionRow({ transmission, replay, nowMs, hasReplayColumn }) {
+/**
+ * One logged transmission. It has a play button when this device still holds its audio in `replay`.
+ * `source` names its channel in a list of several.
+ */
+export function TransmissionRow({ transmission, replay, nowMs, hasReplayColumn, source }) {
   const { t, i18n } = useTranslation();
   const { radio } = useRuntime();
   const speaker = useSpeaker(transmission.speakerId);
   const isPlaying = useRadio((snapshot) => Boolean(replay) && snapshot.receiving?.replayId === replay.id);
   const time = formatTimeOrDate(transmission.startedAt, nowMs, i18n.language);
+  const details = [
+    transmission.kind === 'broadcast' ? t('broadcast.title') : source,
+    replay?.isMissed && t('talk.recent.missed'),
+  ].filter(Boolean);
 
   return (
     <View className="min-h-[44px] flex-row items-center ps-3">
@@ -24,9 +31,9 @@ export function TransmissionRow({ transmission, replay, nowMs, hasReplayColumn }
         <Text variant="label" numberOfLines={1}>
           {speaker.name}
         </Text>
-        {replay?.isMissed ? (
-          <Text variant="small" tone="warning">
-            {t('talk.recent.missed')}
+        {details.length > 0 ? (
+          <Text variant="small" tone={replay?.isMissed ? 'warning' : 'muted'} numberOfLines={1}>
+            {details.join(' · ')}
           </Text>
         ) : null}
       </View>

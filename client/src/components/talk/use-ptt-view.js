@@ -2,10 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { getPttAppearance } from '~/components/talk/ptt-appearance';
 import { getButtonLabel, getExplanation, isSpeakerShown } from '~/components/talk/ptt-text';
+import { useChannelName } from '~/hooks/use-channel-name';
 import { usePttState } from '~/hooks/use-ptt-state';
 import { useRadio } from '~/hooks/use-radio';
 import { useSettings } from '~/hooks/use-settings';
 import { useSpeaker } from '~/hooks/use-speaker';
+import { BROADCAST_KEY } from '~/realtime/radio-state';
 
 /**
  * Returns the PTT state of `channelKey` with its appearance and its words, so that every surface agrees.
@@ -16,6 +18,9 @@ export function usePttView(channelKey) {
   const { talkMode } = useSettings();
   // An open microphone shows on every PTT control, also after the user has opened another channel.
   const transmitChannelKey = useRadio(({ transmit }) => transmit.channelKey);
+  const otherChannelName = useChannelName(
+    channelKey && transmitChannelKey !== channelKey ? transmitChannelKey : null,
+  );
   const livePtt = usePttState(transmitChannelKey ?? channelKey);
   const replaySpeakerId = useRadio(({ receiving }) => (receiving?.isReplay ? receiving.speakerId : null));
   const isReplay = livePtt.state === 'idle' && Boolean(replaySpeakerId);
@@ -25,10 +30,18 @@ export function usePttView(channelKey) {
   const speaker = isSpeakerShown(ptt) ? otherMember : null;
   const explanation = getExplanation(ptt, { t, otherName: otherMember.name });
 
+  function getOnAirSummary() {
+    if (transmitChannelKey === BROADCAST_KEY) return t('talk.status.broadcasting');
+    return otherChannelName
+      ? t('dispatch.members.talkingOn', { channel: otherChannelName })
+      : t('talk.status.transmitting');
+  }
+
   function getSummary() {
-    if (appearance.isOnAir) return t('talk.status.transmitting');
+    if (appearance.isOnAir) return getOnAirSummary();
     if (ptt.state === 'busy') return t('talk.button.busy');
     if (speaker && isReplay) return t('talk.status.replayOf', { name: speaker.name });
+    if (speaker && ptt.kind === 'broadcast') return t('broadcast.from', { name: speaker.name });
     if (speaker) return t('talk.status.speakerTalking', { name: speaker.name });
     return explanation?.title ?? t('talk.status.clear');
   }

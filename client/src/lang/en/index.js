@@ -1,13 +1,16 @@
 export { default as account } from './account.json';
 export { default as admin } from './admin.json';
+export { default as broadcast } from './broadcast.json';
 export { default as channels } from './channels.json';
 export { default as device } from './device.json';
 export { default as direct } from './direct.json';
+export { default as dispatch } from './dispatch.json';
 export { default as errors } from './errors.json';
 export { default as map } from './map.json';
 export { default as navigation } from './navigation.json';
 export { default as organisations } from './organisations.json';
 export { default as privacy } from './privacy.json';
+export { default as scan } from './scan.json';
 export { default as settings } from './settings.json';
 export { default as signIn } from './sign-in.json';
 export { default as talk } from './talk.json';

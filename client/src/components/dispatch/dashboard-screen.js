@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOrganisation } from '~/api/organisations';
+import { Banner } from '~/components/banner';
+import { DispatchConsole } from '~/components/dispatch/dispatch-console';
+import { PhoneDashboard } from '~/components/dispatch/phone-dashboard';
+import { WideDashboard } from '~/components/dispatch/wide-dashboard';
+import { EmptyState } from '~/components/empty-state';
+import { Header } from '~/components/header';
+import { Screen } from '~/components/screen';
+import { useHasConsole } from '~/hooks/use-has-console';
+import { useIsWide } from '~/hooks/use-is-wide';
+import { isPremium } from '~/utils/permissions';
+
+/** The dashboard in the layout that fits the window, or its explanation on the free plan. */
+export function DashboardScreen() {
+  const { t } = useTranslation();
+  const isLocked = !isPremium(useOrganisation());
+  const hasConsole = useHasConsole();
+  const isWide = useIsWide();
+
+  if (isLocked) {
+    return (
+      <Screen
+        header={<Header title={t('dispatch.dashboard.title')} backHref="/admin" />}
+        footer={<Banner tone="accent" icon="star" message={t('ui.locked.planHint')} />}
+      >
+        <EmptyState
+          icon="lock"
+          title={t('ui.locked.label', { feature: t('dispatch.dashboard.title') })}
+          hint={t('dispatch.dashboard.locked')}
+        />
+      </Screen>
+    );
+  }
+  if (hasConsole) return <DispatchConsole />;
+  return isWide ? <WideDashboard /> : <PhoneDashboard />;
+}

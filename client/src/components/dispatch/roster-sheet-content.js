@@ -1,0 +1,56 @@
+import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '~/components/badge';
+import { MemberRoster } from '~/components/dispatch/member-roster';
+import { Icon } from '~/components/icon';
+import { Text } from '~/components/text';
+import { Touchable } from '~/components/touchable';
+import { hasProblem } from '~/dispatch/dashboard-entries';
+
+/** The sheet's header, which also moves it without a drag, and its list. */
+export function RosterSheetContent({ dashboard, headerHeight, isExpanded, onExpand, onCollapse }) {
+  const { t } = useTranslation();
+  const SheetScrollView = useBottomSheetScrollableCreator();
+  const { entries, hasAlerts } = dashboard;
+  const problemCount = entries.filter(hasProblem).length;
+
+  return (
+    <View className="flex-1 rounded-t-[28px] bg-card">
+      <Touchable
+        aria-expanded={isExpanded}
+        accessibilityHint={isExpanded ? t('dispatch.members.collapse') : t('dispatch.members.expand')}
+        onPress={isExpanded ? onCollapse : onExpand}
+        className="rounded-t-[28px] px-4 pt-2"
+        style={{ height: headerHeight }}
+      >
+        <View className="h-1 w-10 self-center rounded-full bg-control" />
+        <View className="flex-1 flex-row items-center gap-2">
+          <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} className="flex-1">
+            {t('dispatch.members.title', { total: entries.length })}
+          </Text>
+          {problemCount > 0 ? (
+            <Badge
+              tone={hasAlerts ? 'danger' : 'warning'}
+              label={t('dispatch.members.problems', { count: problemCount })}
+            />
+          ) : null}
+          <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} tone="muted" />
+        </View>
+      </Touchable>
+      <MemberRoster
+        dashboard={dashboard}
+        onSearchFocus={onExpand}
+        renderScrollComponent={SheetScrollView}
+        listHeader={
+          hasAlerts ? (
+            <View className="px-3 pb-2">
+              
+            </View>
+          ) : null
+        }
+      />
+    </View>
+  );
+}
