@@ -10,12 +10,13 @@ from walkie.adapters import Adapters
 from walkie.context import AppContext
 from walkie.database import Database
 from walkie.jobs import create_scheduler
+from walkie.metrics import serve_metrics
 from walkie.realtime import endpoint
 from walkie.realtime.events import build_event_schemas
 from walkie.realtime.runtime import RealtimeRuntime
 from walkie.routes import ROUTERS
 from walkie.routes.error_handlers import add_error_handlers
-from walkie.routes.middleware import BodyLimitMiddleware, DefaultHeadersMiddleware
+from walkie.routes.middleware import BodyLimitMiddleware, DefaultHeadersMiddleware, MetricsMiddleware
 from walkie.schemas.base import ErrorResponse
 from walkie.services.location_writer import LocationWriter
 from walkie.services.mail import Mailer
@@ -53,6 +54,10 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         async with AsyncExitStack() as stack:
+            if settings.metrics_port:
+                await stack.enter_async_context(
+                    serve_metrics(host=settings.metrics_host, port=settings.metrics_port)
+                )
             stack.push_async_callback(database.close)
             stack.push_async_callback(context.location_writer.close)
             stack.push_async_callback(context.push_delivery.close)
@@ -78,6 +83,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(DefaultHeadersMiddleware)
+    app.add_middleware(MetricsMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.web_origins,

@@ -61,6 +61,8 @@ class Settings(DatabaseSettings):
     tls_key_file: FilePath | None = None
     trusted_proxies: str = "127.0.0.1"
     log_level: Literal["debug", "info", "warning", "error"] = "info"
+    metrics_host: str = "127.0.0.1"
+    metrics_port: int | None = Field(default=None, ge=1, le=65535)
     upload_directory: Path = SERVER_DIRECTORY / "uploads"
 
     smtp_host: str | None = None

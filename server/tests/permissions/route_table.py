@@ -28,6 +28,7 @@ PHOTO = {"files": {"file": ("photo.jpg", encode_image())}}
 ROUTE_TABLE = [
     # Public. No provider or mail server is configured here, so everyone gets the same refusal.
     Row((200, 200, 200, 200, 200, 200), "GET /health"),
+    Row((200, 200, 200, 200, 200, 200), "GET /health/live"),
     Row((200, 200, 200, 200, 200, 200), "GET /auth/providers"),
     Row((409, 409, 409, 409, 409, 409), "POST /auth/email/code", {"email": "{user_id}@example.com"}),
     Row((404, 404, 404, 404, 404, 404), "POST /auth/{provider}", {}),

@@ -1,6 +1,7 @@
 import asyncio
 import smtplib
 import ssl
+from concurrent.futures import ThreadPoolExecutor
 from email.message import EmailMessage
 from typing import Protocol
 
@@ -23,10 +24,12 @@ class SmtpMailSender:
         self._host = host
         self._settings = settings
         self._tls_context = ssl.create_default_context()
+        # On the default executor, a hanging SMTP server would take the threads that hash sign-in codes.
+        self._executor = ThreadPoolExecutor(thread_name_prefix="smtp")
 
     async def send_mail(self, message: EmailMessage) -> None:
         try:
-            await asyncio.to_thread(self._send_blocking, message)
+            await asyncio.get_running_loop().run_in_executor(self._executor, self._send_blocking, message)
         except smtplib.SMTPRecipientsRefused as error:
             reply_codes = [reply_code for reply_code, _ in error.recipients.values()]
             if min(reply_codes) >= 500:

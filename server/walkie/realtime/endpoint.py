@@ -6,6 +6,7 @@ from contextlib import suppress
 import structlog
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 
+from walkie import metrics
 from walkie.context import AppContext
 from walkie.database import UNAVAILABLE_ERRORS
 from walkie.errors import DatabaseUnavailableError, DomainError, NotAMemberError
@@ -44,7 +45,8 @@ async def serve_socket(websocket: WebSocket) -> None:
                 connection, entry, clock=context.clock, on_service_event=services.queue_event
             )
             protocol.on_binary_message = dispatcher.handle_binary
-            await _receive_messages(websocket, dispatcher)
+            with metrics.OPEN_SOCKETS.track_inprogress():
+                await _receive_messages(websocket, dispatcher)
     except DomainError as error:
         await _close_socket(websocket, writer, error)
     except UNAVAILABLE_ERRORS as error:

@@ -1,5 +1,6 @@
 """Connects the hub, which knows no database, to the one of this application."""
 
+from walkie import metrics
 from walkie.adapters.clock import Clock
 from walkie.database import Database
 from walkie.realtime.access import OrganisationAccess, load_access
@@ -32,6 +33,7 @@ class RealtimeRuntime:
             self._direct_timeouts.cancel_timer(stream.floor.channel_key)
 
     def handle_stream_end(self, stream: Stream) -> None:
+        metrics.TRANSMISSIONS.labels(stream.floor.kind.value).inc()
         if stream.floor.is_direct:
             self._direct_timeouts.start_silence_timer(stream.floor.channel_key)
         self._transmission_log.record_stream(stream)

@@ -1,8 +1,10 @@
+import time
+
 from starlette.datastructures import MutableHeaders
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from walkie import limits
+from walkie import limits, metrics
 from walkie.routes.users import PHOTO_UPLOAD_PATH
 
 DEFAULT_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
@@ -49,3 +51,30 @@ class DefaultHeadersMiddleware:
             await send(message)
 
         await self._app(scope, receive, send_with_headers if scope["type"] == "http" else send)
+
+
+class MetricsMiddleware:
+    """Times each request under its route's name, because a path can hold an id or an invite code."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self._app(scope, receive, send)
+            return
+        start_time_s = time.perf_counter()
+        # An unhandled exception passes through here before Starlette answers it with this status.
+        status_code = 500
+
+        async def send_and_keep_status(message: Message) -> None:
+            nonlocal status_code
+            status_code = message.get("status", status_code)
+            await send(message)
+
+        try:
+            await self._app(scope, receive, send_and_keep_status)
+        finally:
+            operation = scope["route"].name if "route" in scope else "unmatched"
+            duration_s = time.perf_counter() - start_time_s
+            metrics.HTTP_REQUEST_DURATION.labels(operation, status_code).observe(duration_s)

@@ -9,6 +9,7 @@ import structlog
 from sqlalchemy import ColumnElement, delete, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from walkie import metrics
 from walkie.adapters.clock import Clock
 from walkie.database import Database, call_after_commit
 from walkie.models import OutboxEntry
@@ -111,6 +112,7 @@ class Outbox(Generic[EntryT]):
             except Exception as error:
                 # The error's text can quote the recipient, so only its type is logged.
                 log.warning("delivery failed", error_type=type(error).__name__)
+                metrics.FAILED_DELIVERIES.labels(self._model.__tablename__).inc()
                 await self._schedule_retry(entry)
                 return
         async with self._database.begin() as session:
