@@ -8,9 +8,9 @@ export const SYNC_DELAY_MS = 2000;
 
 /**
  * Keeps the user's calls in step with the server, across lost events, failed requests and reconnects.
- * `onChange` listeners receive `(call, previousCall)`.
+ * `getInitialFields(directSession)` gives the local fields of a new call. `onChange` listeners receive `(call, previousCall)`.
  */
-export function createCallTracker({ api, radio, clock, getUserId }) {
+export function createCallTracker({ api, radio, clock, getUserId, getInitialFields }) {
   const changes = createEmitter();
   /** Closed calls stay until sign-out, so that a late report cannot reopen one. */
   const calls = new Map();
@@ -56,7 +56,8 @@ export function createCallTracker({ api, radio, clock, getUserId }) {
     else if (call.state === 'ringing')
       scheduleSync(call.id, Math.max(0, call.ringEndsAtMs - clock.now()) + SYNC_DELAY_MS);
     else cancelSync(call.id);
-    storeCall(localPatch ? { ...call, ...localPatch } : call);
+    const initialFields = calls.has(call.id) ? null : getInitialFields(directSession);
+    storeCall(initialFields || localPatch ? { ...call, ...initialFields, ...localPatch } : call);
   }
 
   function sendSyncRequest({ id, closeAction }) {

@@ -17,6 +17,10 @@ import { startRinger } from './ringer';
  * @property {string | null} pendingUserId The callee, while the request that starts a call is in flight.
  */
 
+function isConnectedHere(call) {
+  return call?.state === 'active' && call.isLocal && !call.closeAction;
+}
+
 /** Starts direct talk and admin calls. They ring, connect and end with no screen mounted. */
 export function startDirectTalk(runtime) {
   const { adapters, api, session, store, radio, queryClient, i18n, navigation } = runtime;
@@ -26,11 +30,18 @@ export function startDirectTalk(runtime) {
     radio,
     clock: adapters.clock,
     getUserId: () => session.getSnapshot().userId,
+    getInitialFields,
   });
   const changes = createEmitter();
   /** @type {DirectTalkSnapshot} */
   let snapshot = { incoming: null, outgoing: null, active: null, pendingUserId: null };
   let settings = getSettings();
+
+  function getInitialFields({ userA, userB }) {
+    if (userA !== session.getSnapshot().userId) return { isMinimised: !getSettings().onDuty };
+    // The socket's event can precede the response to this device's own request.
+    return { isMinimised: snapshot.pendingUserId !== userB };
+  }
 
   function publishSnapshot(patch) {
     const nextSnapshot = {
@@ -50,13 +61,15 @@ export function startDirectTalk(runtime) {
     store.dispatch(showToast({ message: i18n.t('direct.toast.onDuty') }));
   }
 
+  function openTalkScreen({ id, orgId }) {
+    navigation.openScreen({ orgId, href: `/direct-sessions/${id}` });
+  }
+
   function handleCallChange(call, previousCall) {
-    const isConnectedHere = (candidate) =>
-      candidate?.state === 'active' && candidate.isLocal && !candidate.closeAction;
     publishSnapshot();
     if (call?.state !== previousCall?.state) queryClient.invalidateQueries({ queryKey: ['direct-sessions'] });
     if (isConnectedHere(call) && !isConnectedHere(previousCall)) {
-      navigation.openScreen({ orgId: call.orgId, href: `/direct-sessions/${call.id}` });
+      openTalkScreen(call);
       goOnDuty();
     }
   }
@@ -84,11 +97,10 @@ export function startDirectTalk(runtime) {
     publishSnapshot({ pendingUserId: userId });
     try {
       const { data } = await api.post(`/orgs/${orgId}/direct-sessions`, { userId, kind });
-      const isAlreadyLocal = tracker.getCall(data.id)?.isLocal;
+      const knownCall = tracker.getCall(data.id);
       goOnDuty();
       tracker.applyReport(data, { isLocal: true, isMinimised: false });
-      if (isAlreadyLocal && data.state === 'active')
-        navigation.openScreen({ orgId, href: `/direct-sessions/${data.id}` });
+      if (isConnectedHere(knownCall)) openTalkScreen(knownCall);
     } finally {
       publishSnapshot({ pendingUserId: null });
     }

@@ -7,6 +7,7 @@ export const ROUTED_TOPIC = 'routed';
  */
 const DESTINATIONS = new Map([
   ['sos', { isOverlay: true }],
+  ['sos.acknowledged', { isOverlay: true }],
   ['direct.ringing', { isOverlay: true }],
   ['direct.missed', { href: '/direct' }],
   ['broadcast.live', {}],

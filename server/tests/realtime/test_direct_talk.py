@@ -40,6 +40,25 @@ async def test_callee_who_connects_during_the_ring_is_rung(sockets, team):
     assert await list_states(await sockets.connect(team.member, team.org_id)) == ["ringing"]
 
 
+async def connect_to_new_organisation(sockets, account):
+    organisation = (await account.post("/orgs", json={"name": "Sunday Riders"})).raise_for_status().json()
+    return await sockets.connect(account, organisation["id"])
+
+
+async def test_callee_is_rung_in_another_organisation(sockets, team):
+    callee = await connect_to_new_organisation(sockets, team.member)
+
+    await ring_user(team.org_id, team.owner, team.member)
+
+    assert await list_states(callee) == ["ringing"]
+
+
+async def test_callee_who_connects_to_another_organisation_during_the_ring_is_rung(sockets, team):
+    await ring_user(team.org_id, team.owner, team.member)
+
+    assert await list_states(await connect_to_new_organisation(sockets, team.member)) == ["ringing"]
+
+
 async def test_ringing_session_cannot_be_joined(team, listener):
     assert (await listener.join(await ring_user(team.org_id, team.owner, team.member)))[
         "code"

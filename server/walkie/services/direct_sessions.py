@@ -176,9 +176,7 @@ async def mark_sessions_seen(session: AsyncSession, *, membership: Membership) -
 
 
 async def load_pending_events(session: AsyncSession, membership: Membership) -> list[DirectStateEvent]:
-    open_sessions = await list_open_sessions(
-        session, DirectSession.org_id == membership.org_id, _has_party(membership.user_id)
-    )
+    open_sessions = await list_open_sessions(session, _has_party(membership.user_id))
     return [_build_state_event(direct_session) for direct_session in open_sessions]
 
 
@@ -285,7 +283,8 @@ async def _queue_call_push(
 
 def _queue_state_event(session: AsyncSession, direct_session: DirectSession) -> None:
     event = _build_state_event(direct_session).model_dump(mode="json")
-    queue_event(session, ClientEvent(event, direct_session.org_id, direct_session.party_ids))
+    # A party may be connected to another of their organisations, and must be rung there too.
+    queue_event(session, ClientEvent(event, org_id=None, user_ids=direct_session.party_ids))
 
 
 def _build_state_event(direct_session: DirectSession) -> DirectStateEvent:

@@ -1,0 +1,69 @@
+import { dropConnection } from '../fakes/http';
+import { createFakePush } from '../fakes/push';
+import { createTestCalls, flushPromises } from '../helpers/create-test-calls';
+import { createTestRuntime } from '../helpers/create-test-runtime';
+
+const getTokens = (http) => http.getRequests('POST /devices').map(({ body }) => body.token);
+
+jest.useFakeTimers();
+afterEach(() => jest.restoreAllMocks());
+
+test('registers once for a session, however often it connects', async () => {
+  const { http, goOffline, goOnline } = await createTestCalls();
+
+  goOffline();
+  await goOnline();
+
+  expect(http.getRequests('POST /devices')).toMatchObject([{ body: { token: 'device-token', platform: 'ios' } }]);
+});
+
+test('registers nothing while signed out', async () => {
+  const { adapters, http } = await createTestRuntime({ isSignedIn: false });
+
+  adapters.push.replaceToken('new-token');
+  await flushPromises();
+
+  expect(getTokens(http)).toEqual([]);
+});
+
+test('registers a token that the platform has replaced', async () => {
+  const { adapters, http } = await createTestCalls();
+
+  adapters.push.replaceToken('new-token');
+  await flushPromises();
+
+  expect(getTokens(http)).toEqual(['device-token', 'new-token']);
+});
+
+test('registers again for the next sign-in', async () => {
+  const { runtime, http } = await createTestCalls();
+  await runtime.session.signOut();
+
+  await runtime.session.signIn('second-session');
+  await flushPromises();
+
+  expect(http.getRequests('POST /devices').at(-1).headers.Authorization).toBe('Bearer second-session');
+});
+
+test('retries a failed registration at the next connection', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const { http, goOffline, goOnline } = await createTestCalls({ routes: { 'POST /devices': dropConnection } });
+  const handleRegistration = jest.fn();
+  http.setRoutes({ 'POST /devices': handleRegistration });
+
+  goOffline();
+  await goOnline();
+
+  expect(handleRegistration).toHaveBeenCalledTimes(1);
+});
+
+test('only warns when the platform issues no token', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const error = new Error('Unable to get Firebase Messaging instance');
+  const push = { ...createFakePush(), getDevice: () => Promise.reject(error) };
+
+  const { http } = await createTestCalls({ adapters: { push } });
+
+  expect(getTokens(http)).toEqual([]);
+  expect(warn).toHaveBeenCalledWith('Registering for push failed:', error);
+});
