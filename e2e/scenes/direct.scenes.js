@@ -31,7 +31,12 @@ const test = base.extend({
     }),
 });
 
-test('the Direct tab', async ({ team: { nina, maya, luis, max }, openPage, connectSocket, captureScreen }) => {
+test('the Direct tab', async ({
+  team: { nina, maya, luis, max },
+  openPage,
+  connectSocket,
+  captureScreen,
+}) => {
   await connectSocket(luis);
   const page = await openPage('/direct');
   await expect(page.getByText('No direct talks yet')).toBeVisible();
@@ -70,7 +75,12 @@ test('an incoming call', async ({ team: { maya, luis }, openPage, captureScreen 
   await captureScreen(page, 'minimised', ['light', 'dark', 'narrow']);
 });
 
-test('a call from another organisation, off duty', async ({ api, team: { maya }, openPage, captureScreen }) => {
+test('a call from another organisation, off duty', async ({
+  api,
+  team: { maya },
+  openPage,
+  captureScreen,
+}) => {
   const { org, users } = await api.createTeam({ name: 'Sunday Riders', users: [USERS[3]] });
   const { code } = await users[0].post('/invites', { orgId: org.id, role: 'member', usesLeft: 1 });
   await maya.post('/orgs/join', { code });
@@ -89,7 +99,12 @@ test('a call from another organisation, off duty', async ({ api, team: { maya },
   await captureScreen(page, 'switched', ['narrow']);
 });
 
-test('starting a call', async ({ team: { nina, luis, max, channelId }, openPage, captureScreen, consoleErrors }) => {
+test('starting a call', async ({
+  team: { nina, luis, max, channelId },
+  openPage,
+  captureScreen,
+  consoleErrors,
+}) => {
   consoleErrors.allow(/status of 409/);
   await answerCall(max, await ringUser(nina, max), 'accept');
   const page = await openPage(`/channels/${channelId}`);

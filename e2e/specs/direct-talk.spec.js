@@ -88,5 +88,7 @@ test('a direct talk carries speech both ways, to nobody else, survives a reload 
 
   await advanceServerClock(SILENCE_TIMEOUT_MS);
   for (const page of [callerPage, calleePage]) await expect(getButton(page, 'Ring again')).toBeVisible();
-  expect(owner.events.filter(({ type }) => ['audio', 'floor.granted', 'direct.state'].includes(type))).toEqual([]);
+  expect(
+    owner.events.filter(({ type }) => ['audio', 'floor.granted', 'direct.state'].includes(type)),
+  ).toEqual([]);
 });

@@ -14,7 +14,9 @@ test('registers once for a session, however often it connects', async () => {
   goOffline();
   await goOnline();
 
-  expect(http.getRequests('POST /devices')).toMatchObject([{ body: { token: 'device-token', platform: 'ios' } }]);
+  expect(http.getRequests('POST /devices')).toMatchObject([
+    { body: { token: 'device-token', platform: 'ios' } },
+  ]);
 });
 
 test('registers nothing while signed out', async () => {
@@ -47,7 +49,9 @@ test('registers again for the next sign-in', async () => {
 
 test('retries a failed registration at the next connection', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
-  const { http, goOffline, goOnline } = await createTestCalls({ routes: { 'POST /devices': dropConnection } });
+  const { http, goOffline, goOnline } = await createTestCalls({
+    routes: { 'POST /devices': dropConnection },
+  });
   const handleRegistration = jest.fn();
   http.setRoutes({ 'POST /devices': handleRegistration });
 

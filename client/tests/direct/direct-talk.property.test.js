@@ -6,8 +6,21 @@ import { createTestCalls, flushPromises } from '../helpers/create-test-calls';
 import { PEER_ID, SESSION_ID } from '../helpers/direct-server';
 import { CHANNEL_ID, USER_ID } from '../helpers/fixtures';
 
-const STEP_NAMES = ['accept', 'decline', 'end', 'acceptElsewhere', 'closeElsewhere', 'deliverEvent', 'disconnect', 'reconnect', 'wait'];
-const STEPS = fc.array(fc.record({ name: fc.constantFrom(...STEP_NAMES), index: fc.nat(), isAwaited: fc.boolean() }), { maxLength: 14 });
+const STEP_NAMES = [
+  'accept',
+  'decline',
+  'end',
+  'acceptElsewhere',
+  'closeElsewhere',
+  'deliverEvent',
+  'disconnect',
+  'reconnect',
+  'wait',
+];
+const STEPS = fc.array(
+  fc.record({ name: fc.constantFrom(...STEP_NAMES), index: fc.nat(), isAwaited: fc.boolean() }),
+  { maxLength: 14 },
+);
 const PHASE_RANKS = { ringing: 0, active: 1 };
 
 jest.useFakeTimers();
@@ -45,7 +58,8 @@ async function runScenario(isIncoming, steps) {
     acceptElsewhere: () => changeState({ ringing: 'active' }),
     closeElsewhere: () => changeState({ ringing: 'missed', active: 'ended' }),
     deliverEvent: (index) =>
-      isOnline() && adapters.socket.current.receive({ type: 'direct.state', session: reports[index % reports.length] }),
+      isOnline() &&
+      adapters.socket.current.receive({ type: 'direct.state', session: reports[index % reports.length] }),
     disconnect: () => isOnline() && goOffline(),
     reconnect: () => isOnline() || goOnline(),
     wait: () => advanceClock(SYNC_DELAY_MS),
@@ -64,7 +78,9 @@ async function runScenario(isIncoming, steps) {
 
 function checkScenarios(assertOutcome) {
   return fc.assert(
-    fc.asyncProperty(fc.boolean(), STEPS, async (isIncoming, steps) => assertOutcome(await runScenario(isIncoming, steps))),
+    fc.asyncProperty(fc.boolean(), STEPS, async (isIncoming, steps) =>
+      assertOutcome(await runScenario(isIncoming, steps)),
+    ),
     { seed: 20270111, numRuns: 150 },
   );
 }
@@ -73,7 +89,9 @@ test("after a reconnect, the calls and the PTT target match the server's state",
   checkScenarios(({ runtime, directTalk, server }) => {
     const expectedPhase = server.getState() in PHASE_RANKS ? server.getState() : 'closed';
     expect(getPhase(directTalk.getSnapshot())).toBe(expectedPhase);
-    expect(runtime.radio.getSnapshot().targetChannelKey).toBe(expectedPhase === 'active' ? SESSION_ID : CHANNEL_ID);
+    expect(runtime.radio.getSnapshot().targetChannelKey).toBe(
+      expectedPhase === 'active' ? SESSION_ID : CHANNEL_ID,
+    );
   }));
 
 test('a call that has been active never rings again', () =>

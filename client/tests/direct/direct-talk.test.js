@@ -203,7 +203,7 @@ describe('the PTT key', () => {
     expect([await pressKey(context), context.server.getState()]).toEqual([[CHANNEL_ID], 'ringing']);
   });
 
-  test("an on-screen button keeps talking on its channel during a ring", async () => {
+  test('an on-screen button keeps talking on its channel during a ring', async () => {
     expect(await pressKey(await createRingingCall(), 'screen')).toEqual([CHANNEL_ID]);
   });
 });
@@ -326,7 +326,10 @@ describe('a call from another organisation', () => {
 
     await reportState({ orgId: OTHER_ORG_ID, state: 'active' });
 
-    expect([runtime.store.getState().settings.selectedOrgId, getTargetKey(runtime)]).toEqual([ORG_ID, CHANNEL_ID]);
+    expect([runtime.store.getState().settings.selectedOrgId, getTargetKey(runtime)]).toEqual([
+      ORG_ID,
+      CHANNEL_ID,
+    ]);
   });
 });
 

@@ -53,7 +53,9 @@ export function createDirectServer(initialSessions = []) {
     'POST /direct-sessions/:id/decline': changeState({ ringing: 'declined', declined: 'declined' }),
     'POST /direct-sessions/:id/end': ({ params: { id } }) => {
       const session = sessions.get(id);
-      const state = { active: 'ended', ringing: session.userB === USER_ID ? 'declined' : 'missed' }[session.state];
+      const state = { active: 'ended', ringing: session.userB === USER_ID ? 'declined' : 'missed' }[
+        session.state
+      ];
       return state ? saveSession({ id, state }) : session;
     },
   };

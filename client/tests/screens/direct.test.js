@@ -1,7 +1,13 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { refuse } from '../fakes/http';
-import { buildDirectSession, createDirectServer, OTHER_ORG_ID, PEER_ID, SESSION_ID } from '../helpers/direct-server';
+import {
+  buildDirectSession,
+  createDirectServer,
+  OTHER_ORG_ID,
+  PEER_ID,
+  SESSION_ID,
+} from '../helpers/direct-server';
 import { buildMember, buildOrganisation, CHANNEL_ID, ORG_ID, USER_ID } from '../helpers/fixtures';
 import { pressButton, typeInto } from '../helpers/interactions';
 import { renderApp } from '../helpers/render-app';
@@ -41,7 +47,10 @@ describe('the recent list', () => {
     ['They missed it', { state: 'missed', ...OUTGOING }],
     ['You declined', { state: 'declined' }],
     ['Declined', { state: 'declined', ...OUTGOING }],
-    ['Incoming · 1:05', { state: 'ended', acceptedAt: '2027-01-11T09:00:05Z', endedAt: '2027-01-11T09:01:10Z' }],
+    [
+      'Incoming · 1:05',
+      { state: 'ended', acceptedAt: '2027-01-11T09:00:05Z', endedAt: '2027-01-11T09:01:10Z' },
+    ],
   ])('shows "%s"', async (text, overrides) => {
     await renderDirect({ sessions: [buildDirectSession(overrides)] });
 
@@ -83,14 +92,19 @@ describe('the recent list', () => {
 
 describe('starting a call', () => {
   test('the picker finds a member by callsign and rings them', async () => {
-    const members = [buildMember(), buildMember({ userId: 'u_jo', displayName: 'Jo Novak', callsign: 'BIKE2' })];
+    const members = [
+      buildMember(),
+      buildMember({ userId: 'u_jo', displayName: 'Jo Novak', callsign: 'BIKE2' }),
+    ];
     const { http } = await renderDirect({ members });
     await pressButton('Ring someone');
 
     await typeInto(/^Search/, 'bike');
     await pressButton(/^Direct talk with/);
 
-    expect(http.getRequests('POST /orgs/:orgId/direct-sessions')).toMatchObject([{ body: { userId: 'u_jo', kind: 'direct' } }]);
+    expect(http.getRequests('POST /orgs/:orgId/direct-sessions')).toMatchObject([
+      { body: { userId: 'u_jo', kind: 'direct' } },
+    ]);
   });
 
   test("a channel's member list rings a member", async () => {
@@ -170,7 +184,10 @@ describe('an incoming call', () => {
   });
 
   test('from another organisation names it, and opens the talk there', async () => {
-    const organisations = [buildOrganisation(), buildOrganisation({ id: OTHER_ORG_ID, name: 'Sunday Riders' })];
+    const organisations = [
+      buildOrganisation(),
+      buildOrganisation({ id: OTHER_ORG_ID, name: 'Sunday Riders' }),
+    ];
     const { reportState } = await renderDirect({
       url: `/channels/${CHANNEL_ID}`,
       routes: { 'GET /orgs': { items: organisations } },
@@ -197,7 +214,8 @@ describe('an incoming call', () => {
 });
 
 describe('an active talk', () => {
-  const getFloorRequests = ({ socket }) => socket.current.sentEvents.filter(({ type }) => type === 'floor.request');
+  const getFloorRequests = ({ socket }) =>
+    socket.current.sentEvents.filter(({ type }) => type === 'floor.request');
 
   test('the talk bar transmits to the other party on every tab', async () => {
     const { adapters } = await renderActiveCall();

@@ -7,7 +7,9 @@ import { renderApp } from '../helpers/render-app';
 import { runInAct } from '../helpers/talk-driver';
 
 const ROUTES = {
-  'GET /orgs': { items: [buildOrganisation(), buildOrganisation({ id: OTHER_ORG_ID, name: 'Sunday Riders' })] },
+  'GET /orgs': {
+    items: [buildOrganisation(), buildOrganisation({ id: OTHER_ORG_ID, name: 'Sunday Riders' })],
+  },
 };
 
 async function tapPush(data, options) {
@@ -25,7 +27,10 @@ test('a missed call that launched the app opens the Direct tab', async () => {
 });
 
 test("a missed call in another organisation opens that organisation's Direct tab", async () => {
-  const settings = await tapPush({ type: 'direct.missed', orgId: OTHER_ORG_ID }, { url: `/channels/${CHANNEL_ID}` });
+  const settings = await tapPush(
+    { type: 'direct.missed', orgId: OTHER_ORG_ID },
+    { url: `/channels/${CHANNEL_ID}` },
+  );
 
   expect(await screen.findByText('No direct talks yet')).toBeOnTheScreen();
   expect(settings.selectedOrgId).toBe(OTHER_ORG_ID);
@@ -37,9 +42,12 @@ test('a switch of organisation says that it stopped location sharing', async () 
   expect(await screen.findByText('Switched to Sunday Riders. Location sharing is off.')).toBeOnTheScreen();
 });
 
-test.each(['sos', 'direct.ringing'])('%s keeps the selected organisation, since it shows in all', async (type) => {
-  expect((await tapPush({ type, orgId: OTHER_ORG_ID })).selectedOrgId).toBe(ORG_ID);
-});
+test.each(['sos', 'direct.ringing'])(
+  '%s keeps the selected organisation, since it shows in all',
+  async (type) => {
+    expect((await tapPush({ type, orgId: OTHER_ORG_ID })).selectedOrgId).toBe(ORG_ID);
+  },
+);
 
 test('a ring selects its organisation when none is selected, so that a socket opens', async () => {
   await tapPush({ type: 'direct.ringing', orgId: OTHER_ORG_ID }, { settings: { selectedOrgId: null } });
