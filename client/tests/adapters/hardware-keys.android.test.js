@@ -193,3 +193,15 @@ describe('rugged phone broadcast', () => {
     expect(phone.device.state.broadcastActions).toEqual([SONIM_DOWN, SONIM_UP]);
   });
 });
+
+test('the return to the foreground takes the headset button back from a music player', async () => {
+  const phone = await startPhone({ settings: { pttKeyCode: PLAY_PAUSE } });
+  phone.appState.setActive(false);
+  phone.device.state.areMediaKeysEnabled = false;
+
+  phone.appState.setActive(true);
+  phone.device.clickMediaKey(PLAY_PAUSE);
+  await phone.advance(200);
+
+  expect(phone.getTransmitPhase()).toBe('transmitting');
+});
