@@ -9,6 +9,10 @@ CALLSIGN_MAX_LENGTH = 12
 ORGANISATION_NAME_MAX_LENGTH = 60
 CHANNEL_NAME_MAX_LENGTH = 30
 
+ORGANISATION_MAX_CHANNELS = 500
+ORGANISATION_MAX_MEMBERS = 10_000
+USER_MAX_ORGANISATIONS = 100
+
 SESSION_LIFETIME = timedelta(days=30)
 SIGN_IN_CODE_LENGTH = 6
 SIGN_IN_CODE_LIFETIME = timedelta(minutes=10)
@@ -42,7 +46,9 @@ TRAIL_RETENTION = timedelta(hours=24)
 TRAIL_MAX_FIXES = 20_000
 
 REQUEST_BODY_MAX_BYTES = 1024 * 1024
+REQUEST_BODY_MAX_DEPTH = 16
 PHOTO_MAX_BYTES = 20 * 1024 * 1024
+PHOTO_MAX_PIXELS = 250_000_000
 PHOTO_MAX_DECODED_PIXELS = 50_000_000
 PHOTO_SIZE_PX = 512
 
@@ -61,8 +67,12 @@ class RateLimit(NamedTuple):
 
 # The limits per IP address leave room for 100 colleagues on one network, each with several attempts.
 SIGN_IN_CODES_PER_ADDRESS = RateLimit("sign-in codes per IP address", 400, timedelta(minutes=15))
-SIGN_IN_CODES_PER_EMAIL = RateLimit("sign-in codes per email address", 5, timedelta(minutes=15))
-DAILY_SIGN_IN_CODES_PER_EMAIL = RateLimit("daily sign-in codes per email address", 20, timedelta(days=1))
+# A requester is one email address from one IP address. Its daily limits are below the email address's,
+# so that a stranger cannot lock the owner out.
+SIGN_IN_CODES_PER_REQUESTER = RateLimit("sign-in codes per email and IP address", 5, timedelta(minutes=15))
+DAILY_SIGN_IN_CODES_PER_REQUESTER = RateLimit("daily codes per email and IP address", 15, timedelta(days=1))
+DAILY_CODE_ATTEMPTS_PER_REQUESTER = RateLimit("code attempts per email and IP address", 40, timedelta(days=1))
+DAILY_SIGN_IN_CODES_PER_EMAIL = RateLimit("daily sign-in codes per email address", 60, timedelta(days=1))
 SIGN_IN_ATTEMPTS_PER_ADDRESS = RateLimit("sign-in attempts per IP address", 1000, timedelta(minutes=10))
 INVITE_ATTEMPTS_PER_USER = RateLimit("invite attempts per user", 20, timedelta(minutes=10))
 INVITE_ATTEMPTS_PER_ADDRESS = RateLimit("invite attempts per IP address", 2000, timedelta(minutes=10))

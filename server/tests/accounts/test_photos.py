@@ -1,3 +1,4 @@
+import struct
 from io import BytesIO
 
 import pytest
@@ -24,6 +25,11 @@ STORED_TRANSPOSITIONS = {
 
 def convert_photo(content):
     return Image.open(BytesIO(create_profile_photo(content)))
+
+
+def resize_jpeg_header(content, width, height):
+    """Return a 64 x 64 JPEG that declares another size. The decoder fills in the missing rows."""
+    return content.replace(struct.pack(">BHH", 8, 64, 64), struct.pack(">BHH", 8, height, width), 1)
 
 
 @pytest.mark.parametrize(("orientation", "transposition"), STORED_TRANSPOSITIONS.items())
@@ -55,6 +61,27 @@ def test_twelve_megapixel_multi_picture_file_is_resized():
     )
 
     assert convert_photo(content).size == (512, 512)
+
+
+def test_file_of_a_200_megapixel_camera_is_resized():
+    assert convert_photo(resize_jpeg_header(encode_image(), 16320, 12240)).size == (512, 512)
+
+
+def test_progressive_file_with_too_many_pixels_is_refused():
+    with pytest.raises(PhotoTooLargeError):
+        create_profile_photo(resize_jpeg_header(encode_image(progressive=True), 16320, 12240))
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning")
+@pytest.mark.parametrize("field_type", range(1, 13))
+def test_metadata_tag_of_the_wrong_type_is_ignored(field_type):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.ResolutionUnit] = 2
+    tag_id = struct.pack(">H", ExifTags.Base.ResolutionUnit)
+    damaged_exif = exif.tobytes().replace(tag_id + b"\x00\x03", tag_id + struct.pack(">H", field_type))
+
+    assert convert_photo(encode_image(exif=damaged_exif)).size == (64, 64)
 
 
 @pytest.mark.parametrize(

@@ -1,9 +1,10 @@
 """Turns an uploaded picture into a profile photo."""
 
+import struct
 from contextlib import suppress
 from io import BytesIO
 
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from walkie import limits
 from walkie.errors import DomainError
@@ -11,6 +12,19 @@ from walkie.errors import DomainError
 # The JPEG decoder also reads MPO, the JPEG variant that phone cameras write.
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "AVIF", "GIF")
 JPEG_QUALITY = 85
+# ImageOps.exif_transpose also rewrites the metadata, which fails on a tag of the wrong type.
+TRANSPOSITION_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
+
+# Pillow's default refuses the file of a 200-megapixel camera before it can be decoded at a reduced size.
+Image.MAX_IMAGE_PIXELS = limits.PHOTO_MAX_PIXELS
 
 
 class UnsupportedPhotoError(DomainError):
@@ -32,7 +46,7 @@ def create_profile_photo(content: bytes) -> bytes:
     except Image.DecompressionBombError as error:
         raise PhotoTooLargeError(str(error)) from error
     # Pillow reports damaged files with any of these.
-    except (OSError, SyntaxError, ValueError, RuntimeError) as error:
+    except (OSError, SyntaxError, ValueError, RuntimeError, struct.error) as error:
         raise UnsupportedPhotoError(
             f"file must be an intact image in {', '.join(ACCEPTED_FORMATS)}"
         ) from error
@@ -43,16 +57,21 @@ def create_profile_photo(content: bytes) -> bytes:
 
 def _decode_square(content: bytes) -> Image.Image:
     with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
+        full_pixel_count = source.width * source.height
         # Decodes a JPEG at down to an eighth of its width, which keeps camera files cheap.
         source.draft("RGB", (limits.PHOTO_SIZE_PX, limits.PHOTO_SIZE_PX))
-        if source.width * source.height > limits.PHOTO_MAX_DECODED_PIXELS:
+        # The decoder holds every coefficient of a progressive JPEG, whatever the output size.
+        pixel_count = full_pixel_count if source.info.get("progressive") else source.width * source.height
+        if pixel_count > limits.PHOTO_MAX_DECODED_PIXELS:
             raise PhotoTooLargeError(
-                f"image must have at most {limits.PHOTO_MAX_DECODED_PIXELS} pixels, got {source.size}"
+                f"image must have at most {limits.PHOTO_MAX_DECODED_PIXELS} pixels, got {pixel_count}"
             )
         size_px = min(limits.PHOTO_SIZE_PX, *source.size)
-        upright = ImageOps.exif_transpose(source).convert("RGBA")
-        square = ImageOps.fit(upright, (size_px, size_px), Image.Resampling.LANCZOS)
+        square = ImageOps.fit(source.convert("RGBA"), (size_px, size_px), Image.Resampling.LANCZOS)
+        transposition = TRANSPOSITION_BY_ORIENTATION.get(source.getexif().get(ExifTags.Base.Orientation, 1))
         color_profile = source.info.get("icc_profile")
+    if transposition is not None:
+        square = square.transpose(transposition)
     # iPhones use Display P3, which looks dull once its profile is dropped. An unusable profile is ignored.
     if color_profile:
         with suppress(ImageCms.PyCMSError):
