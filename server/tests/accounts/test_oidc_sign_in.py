@@ -221,6 +221,10 @@ async def test_apple_is_asked_to_post_its_callback(server):
     assert (await get_authorization_url(server, provider="apple")).params["response_mode"] == "form_post"
 
 
+async def test_scopes_are_percent_encoded_for_apple(server):
+    assert b"scope=openid%20email" in (await get_authorization_url(server, provider="apple")).query
+
+
 async def test_apple_signs_in_through_a_posted_callback(server, email):
     callback_url = await get_callback_url(server, provider="apple", email=email)
 

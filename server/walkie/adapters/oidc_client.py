@@ -61,7 +61,9 @@ class OidcClient:
     async def create_authorization(self, *, callback_url: str) -> Authorization:
         with self._translate_errors():
             result = await self._client.create_authorization_url(callback_url)
-        return Authorization(result["url"], result["state"], result["nonce"], result["code_verifier"])
+        # Authlib writes the space between scopes as "+", and Apple requires percent-encoding.
+        url = result["url"].replace("+", "%20")
+        return Authorization(url, result["state"], result["nonce"], result["code_verifier"])
 
     async def fetch_identity(
         self, *, code: str, callback_url: str, code_verifier: str, nonce: str
