@@ -9,9 +9,12 @@ from tests.support.server import get_error
 from walkie import limits
 from walkie.models import SignInCode
 
+# Uvicorn trusts this header from loopback, as from a reverse proxy.
+STRANGER_HEADERS = {"X-Forwarded-For": "192.0.2.1"}
 
-async def request_code(server, email):
-    return await server.client.post("/auth/email/code", json={"email": email})
+
+async def request_code(server, email, headers=None):
+    return await server.client.post("/auth/email/code", json={"email": email}, headers=headers)
 
 
 async def submit_code(server, email, code, **fields):
@@ -125,7 +128,7 @@ async def test_malformed_code_is_reported_on_its_field(server, email, code):
 
 
 async def test_codes_for_one_address_are_rate_limited_until_retry_after(server, clock, email):
-    for _ in range(limits.SIGN_IN_CODES_PER_EMAIL.request_count):
+    for _ in range(limits.SIGN_IN_CODES_PER_REQUESTER.request_count):
         (await request_code(server, email)).raise_for_status()
 
     refusal = await request_code(server, email)
@@ -133,6 +136,36 @@ async def test_codes_for_one_address_are_rate_limited_until_retry_after(server, 
 
     assert get_error(refusal) == (429, "rate_limited")
     assert (await request_code(server, email)).status_code == 204
+
+
+async def test_stranger_cannot_use_up_the_daily_codes_of_an_address(server, clock, email):
+    for _ in range(limits.DAILY_SIGN_IN_CODES_PER_EMAIL.request_count):
+        await request_code(server, email, STRANGER_HEADERS)
+        clock.advance(timedelta(minutes=4))
+
+    assert get_error(await request_code(server, email, STRANGER_HEADERS)) == (429, "rate_limited")
+    assert (await request_code(server, email)).status_code == 204
+
+
+async def test_stranger_cannot_keep_using_up_the_attempts_of_an_address(server, email, receive_code):
+    async def submit_guess():
+        body = {"email": email, "code": "000000"}
+        return await server.client.post("/auth/email", json=body, headers=STRANGER_HEADERS)
+
+    for _ in range(limits.DAILY_CODE_ATTEMPTS_PER_REQUESTER.request_count):
+        await submit_guess()
+    code = await receive_code(email)
+
+    assert [get_error(await submit_guess()) for _ in range(5)] == [(429, "rate_limited")] * 5
+    assert (await submit_code(server, email, code)).status_code == 200
+
+
+async def test_addresses_of_one_ipv6_network_share_a_limit(server, email):
+    for index in range(limits.SIGN_IN_CODES_PER_REQUESTER.request_count):
+        (await request_code(server, email, {"X-Forwarded-For": f"2001:db8::{index}"})).raise_for_status()
+
+    assert (await request_code(server, email, {"X-Forwarded-For": "2001:db8::ff"})).status_code == 429
+    assert (await request_code(server, email, {"X-Forwarded-For": "2001:db8:0:1::1"})).status_code == 204
 
 
 async def test_codes_from_one_ip_address_are_rate_limited(server, email):

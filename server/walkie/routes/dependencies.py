@@ -13,6 +13,7 @@ from walkie.models import Membership, User, UserSession
 from walkie.schemas.base import IDENTIFIER_PATTERN
 from walkie.services import channel_access, memberships, sessions, users
 from walkie.services.channel_access import MemberChannel
+from walkie.services.client_addresses import get_address_key
 from walkie.services.presence import PresenceReader
 
 PathId = Annotated[str, Path(pattern=IDENTIFIER_PATTERN)]
@@ -40,7 +41,7 @@ async def get_presence(context: Context) -> PresenceReader:
 
 
 async def get_client_address(connection: HTTPConnection) -> str:
-    return connection.client.host if connection.client else ""
+    return get_address_key(connection.client.host if connection.client else "")
 
 
 # The "function" scope commits before the response is sent, so a client always reads its own writes.

@@ -39,7 +39,10 @@ async def send_sign_in_code(
 ) -> None:
     """Replace any earlier code for `email`. Reads no account, so nothing reveals whether one exists."""
     context.rate_limiter.count_request(limits.SIGN_IN_CODES_PER_ADDRESS, client_address)
-    context.rate_limiter.count_request(limits.SIGN_IN_CODES_PER_EMAIL, email)
+    requester_key = _get_requester_key(email, client_address)
+    context.rate_limiter.count_request(limits.SIGN_IN_CODES_PER_REQUESTER, requester_key)
+    context.rate_limiter.count_request(limits.DAILY_SIGN_IN_CODES_PER_REQUESTER, requester_key)
+    # Counted last, so that a requester's refused requests use up nothing of the owner's.
     context.rate_limiter.count_request(limits.DAILY_SIGN_IN_CODES_PER_EMAIL, email)
     code = str(secrets.randbelow(10**limits.SIGN_IN_CODE_LENGTH)).zfill(limits.SIGN_IN_CODE_LENGTH)
     columns = {
@@ -63,13 +66,17 @@ async def send_sign_in_code(
     )
 
 
-async def verify_sign_in_code(context: AppContext, credentials: SignInRequest) -> VerifiedIdentity:
+async def verify_sign_in_code(
+    context: AppContext, credentials: SignInRequest, *, client_address: str
+) -> VerifiedIdentity:
     email = credentials.email
     code = normalise_code(credentials.code or "")
     if email is None:
         raise InvalidFieldError("email", "is required")
     if len(code) != limits.SIGN_IN_CODE_LENGTH or not code.isdecimal():
         raise InvalidFieldError("code", f"must be {limits.SIGN_IN_CODE_LENGTH} digits")
+    requester_key = _get_requester_key(email, client_address)
+    context.rate_limiter.count_request(limits.DAILY_CODE_ATTEMPTS_PER_REQUESTER, requester_key)
 
     # The attempt commits before the comparison, so that failed and concurrent attempts all count.
     async with context.database.begin() as session:
@@ -97,3 +104,7 @@ async def verify_sign_in_code(context: AppContext, credentials: SignInRequest) -
     if deleted_email is None:
         raise ExpiredSignInCodeError("code has been used")
     return VerifiedIdentity(issuer=EMAIL_PROVIDER_ID, subject=email, email=email)
+
+
+def _get_requester_key(email: str, client_address: str) -> str:
+    return f"{client_address} {email}"

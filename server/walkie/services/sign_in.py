@@ -41,5 +41,5 @@ async def _verify_credentials(
             context, provider_id=provider_id, credentials=credentials
         )
     if provider_id == EMAIL_PROVIDER_ID:
-        return await email_sign_in.verify_sign_in_code(context, credentials)
+        return await email_sign_in.verify_sign_in_code(context, credentials, client_address=client_address)
     raise oidc_sign_in.ProviderNotFoundError(f"provider {provider_id} is not configured")
