@@ -1,4 +1,6 @@
+import re
 import time
+from itertools import accumulate
 
 from starlette.datastructures import MutableHeaders
 from starlette.exceptions import HTTPException
@@ -8,10 +10,20 @@ from walkie import limits, metrics
 from walkie.routes.users import PHOTO_UPLOAD_PATH
 
 DEFAULT_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
+# The closing quote is optional, so that an unterminated string is scanned once.
+JSON_STRING = re.compile(rb'"[^"\\]*(?:\\.[^"\\]*)*"?', re.DOTALL)
+DEPTH_CHANGES = {ord("["): 1, ord("{"): 1, ord("]"): -1, ord("}"): -1}
+NON_BRACKET_BYTES = bytes(byte for byte in range(256) if byte not in DEPTH_CHANGES)
+
+
+def get_json_depth(body: bytes) -> int:
+    """Return how deeply arrays and objects nest in `body`, without parsing it."""
+    brackets = JSON_STRING.sub(b"", body).translate(None, NON_BRACKET_BYTES)
+    return max(accumulate(map(DEPTH_CHANGES.__getitem__, brackets)), default=0)
 
 
 class BodyLimitMiddleware:
-    """Stops reading an oversized body. Starlette's own limit answers in plain text, not in JSON."""
+    """Refuses an oversized or too deeply nested body. Starlette's own limit answers in plain text."""
 
     def __init__(self, app: ASGIApp) -> None:
         self._app = app
@@ -20,10 +32,10 @@ class BodyLimitMiddleware:
         if scope["type"] != "http":
             await self._app(scope, receive, send)
             return
-        max_bytes = limits.REQUEST_BODY_MAX_BYTES
-        if scope["path"] == PHOTO_UPLOAD_PATH:
-            max_bytes += limits.PHOTO_MAX_BYTES
+        is_photo = scope["path"] == PHOTO_UPLOAD_PATH
+        max_bytes = limits.REQUEST_BODY_MAX_BYTES + (limits.PHOTO_MAX_BYTES if is_photo else 0)
         byte_count = 0
+        chunks: list[bytes] = []
 
         async def receive_within_limit() -> Message:
             nonlocal byte_count
@@ -31,6 +43,11 @@ class BodyLimitMiddleware:
             byte_count += len(message.get("body", b""))
             if byte_count > max_bytes:
                 raise HTTPException(413, f"request body must be at most {max_bytes} bytes")
+            if not is_photo:
+                chunks.append(message.get("body", b""))
+                max_depth = limits.REQUEST_BODY_MAX_DEPTH
+                if not message.get("more_body") and get_json_depth(b"".join(chunks)) > max_depth:
+                    raise HTTPException(413, f"request body must nest at most {max_depth} levels")
             return message
 
         await self._app(scope, receive_within_limit, send)

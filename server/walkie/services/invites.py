@@ -11,7 +11,7 @@ from walkie.errors import InvalidInviteError
 from walkie.models import Invite, Membership, MembershipStatus, Organisation
 from walkie.schemas.invites import InviteCreate, InvitePreview, InviteResponse
 from walkie.schemas.organisations import OrganisationResponse
-from walkie.services import memberships, organisations, permissions
+from walkie.services import memberships, organisations, permissions, quotas
 from walkie.services.events import queue_resource_change
 from walkie.services.translations import translate_text
 from walkie.settings import Settings
@@ -114,6 +114,8 @@ async def redeem_invite(
     """Join the invite's organisation. A current member keeps their role and uses nothing up."""
     invite, membership = await _check_redemption(session, context, user_id, code, client_address)
     if membership is None:
+        await quotas.require_organisation_quota(session, user_id=user_id)
+        await quotas.require_member_quota(session, org_id=invite.org_id)
         invite.uses_left -= 1
         membership = await _activate_membership(session, invite, user_id, context.clock.get_time())
         queue_resource_change(session, "invites", org_id=invite.org_id)

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from walkie.errors import MemberNotFoundError, NotAMemberError
@@ -42,6 +42,10 @@ async def list_user_memberships(session: AsyncSession, *, user_id: str) -> Seque
         Membership.joined_at, Membership.org_id
     )
     return (await session.scalars(query.execution_options(populate_existing=True))).all()
+
+
+async def count_active_memberships(session: AsyncSession, condition: ColumnElement[bool]) -> int:
+    return (await session.scalars(ACTIVE_MEMBERSHIPS.with_only_columns(func.count()).where(condition))).one()
 
 
 async def have_common_organisation(session: AsyncSession, first_user_id: str, second_user_id: str) -> bool:

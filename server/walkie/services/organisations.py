@@ -2,22 +2,18 @@
 
 from datetime import datetime
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from walkie.models import Membership, MembershipStatus, Organisation, Plan, Role, User
+from walkie.models import Membership, Organisation, Plan, Role, User
 from walkie.schemas.organisations import OrganisationResponse
-from walkie.services import direct_sessions, memberships, permissions, plans
+from walkie.services import direct_sessions, memberships, permissions, plans, quotas
 from walkie.services.events import AccessChanged, queue_event, queue_resource_change
 
 
 async def describe_organisation(session: AsyncSession, *, membership: Membership) -> OrganisationResponse:
     organisation = membership.organisation
-    member_count = await session.execute(
-        select(func.count()).where(
-            Membership.org_id == organisation.id, Membership.status == MembershipStatus.ACTIVE
-        )
-    )
+    member_count = await memberships.count_active_memberships(session, Membership.org_id == organisation.id)
     return OrganisationResponse(
         id=organisation.id,
         name=organisation.name,
@@ -25,7 +21,7 @@ async def describe_organisation(session: AsyncSession, *, membership: Membership
         owner_id=organisation.owner_id,
         created_at=organisation.created_at,
         role=membership.role,
-        member_count=member_count.scalar_one(),
+        member_count=member_count,
     )
 
 
@@ -39,6 +35,7 @@ async def list_organisations(session: AsyncSession, *, user_id: str) -> list[Org
 async def create_organisation(
     session: AsyncSession, *, user: User, name: str, now: datetime
 ) -> OrganisationResponse:
+    await quotas.require_organisation_quota(session, user_id=user.id)
     organisation = Organisation(name=name, owner_id=user.id, created_at=now)
     membership = Membership(organisation=organisation, user=user, role=Role.OWNER, joined_at=now)
     session.add(membership)
