@@ -13,6 +13,7 @@ import { sessionEnded } from '~/redux/actions';
 import { getServerUrl as getServerUrlSetting } from '~/redux/settings-slice';
 import { createStore } from '~/redux/store';
 import { startSessionRenewal } from '~/session/renewal';
+import { startRevocationQueue } from '~/session/revocation-queue';
 import { createSession } from '~/session/session';
 
 /** Builds and starts everything that works without a mounted screen. */
@@ -32,6 +33,7 @@ export function createRuntime(adapters) {
     api,
     tokenStorage: adapters.tokenStorage,
     getServerUrl,
+    queueRevocation: startRevocationQueue({ api, adapters }),
     clearUserData: () => {
       store.dispatch(sessionEnded());
       return clearCache();

@@ -6,7 +6,7 @@ export const SESSION_STORAGE_KEY = 'walkie.session';
  * Holds the signed-in user's token. The snapshot omits the token, so a renewal notifies nobody.
  * `status` is `loading` until `restore` has run, then `signedIn` or `signedOut`.
  */
-export function createSession({ api, tokenStorage, getServerUrl, clearUserData }) {
+export function createSession({ api, tokenStorage, getServerUrl, clearUserData, queueRevocation }) {
   const listeners = new Set();
   let credentials = null;
   let snapshot = { status: 'loading', userId: null };
@@ -59,9 +59,8 @@ export function createSession({ api, tokenStorage, getServerUrl, clearUserData }
   }
 
   async function signOut() {
-    // Signing out must work offline, so the device neither waits for the revocation nor depends on it.
-    api.post('/auth/sign-out').catch(() => {});
-    await expire();
+    if (!credentials) return;
+    await Promise.all([queueRevocation(credentials), expire()]);
   }
 
   return {

@@ -2,6 +2,7 @@ import { getMeQuery } from '~/api/me';
 import { updateSettings } from '~/redux/settings-slice';
 import { createRuntime } from '~/runtime';
 import { RENEWAL_INTERVAL_MS, RENEWAL_RETRY_DELAY_MS } from '~/session/renewal';
+import { REVOCATION_RETRY_DELAY_MS, REVOCATION_STORAGE_KEY } from '~/session/revocation-queue';
 import { SESSION_STORAGE_KEY } from '~/session/session';
 
 import { dropConnection, refuse } from '../fakes/http';
@@ -85,6 +86,46 @@ test('signs out without a connection', async () => {
 
   expect(runtime.session.getSnapshot().status).toBe('signedOut');
   expect(http.getRequests('POST /auth/sign-out')[0].headers.Authorization).toBe(`Bearer ${TOKEN}`);
+});
+
+describe('a sign-out that did not reach the server', () => {
+  async function signOutWithoutServer() {
+    const context = await createTestRuntime({ routes: { 'POST /auth/sign-out': dropConnection } });
+    await context.runtime.session.signOut();
+    await flushWrites();
+    context.http.setRoutes({ 'POST /auth/sign-out': null });
+    return context;
+  }
+
+  test.each([
+    ['when the network returns', ({ network }) => network.setOnline(true)],
+    ['after the retry delay', ({ clock }) => clock.advance(REVOCATION_RETRY_DELAY_MS)],
+    ['after a restart', restartApp],
+  ])('is repeated %s, and its token is then erased', async (_, triggerRetry) => {
+    const { adapters, http } = await signOutWithoutServer();
+
+    await triggerRetry(adapters);
+    await flushWrites();
+
+    expect(http.getRequests('POST /auth/sign-out')).toHaveLength(2);
+    expect(await adapters.tokenStorage.getItem(REVOCATION_STORAGE_KEY)).toBeNull();
+  });
+
+  test('sends the earlier token to its own server only, and keeps the next session', async () => {
+    const { runtime, adapters, http } = await signOutWithoutServer();
+    const firstServerUrl = runtime.getServerUrl();
+    runtime.store.dispatch(updateSettings({ serverUrl: 'https://other.example.com' }));
+    http.setRoutes({ 'POST /auth/refresh': { token: 'next-token' } });
+    await runtime.session.signIn('next-token');
+    http.setRoutes({ 'POST /auth/sign-out': refuse(401, 'session_invalid') });
+
+    adapters.network.setOnline(true);
+    await flushWrites();
+
+    const { baseUrl, headers } = http.getRequests('POST /auth/sign-out').at(-1);
+    expect([baseUrl, headers.Authorization]).toEqual([firstServerUrl, `Bearer ${TOKEN}`]);
+    expect(runtime.session.getSnapshot().status).toBe('signedIn');
+  });
 });
 
 test('does not use a token that another server issued', async () => {
