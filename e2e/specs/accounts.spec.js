@@ -7,6 +7,7 @@ import { setUpProfile, signInByEmail } from '../support/sign-in-screen.js';
 import { pressPttButton } from '../support/talk-screen.js';
 
 const PHOTO_PATH = path.join(import.meta.dirname, '../../client/assets/icon.png');
+const HEIC_PHOTO_PATH = path.join(import.meta.dirname, '../fixtures/photo.heic');
 const TWO_USERS = [{ displayName: 'Maya Okafor' }, { displayName: 'Luis Bravo' }];
 
 const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
@@ -87,15 +88,32 @@ test('a removed member loses the organisation at once', async ({ api, openApp, c
   await expect(memberPage.getByText('Find your team')).toBeVisible();
 });
 
+async function choosePhoto(page, file) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickButton(page, 'Add photo');
+  await (await fileChooser).setFiles(file);
+}
+
+test('a browser refuses a file that is no photo, and accepts a HEIC photo', async ({ api, openApp }) => {
+  const page = await openApp({
+    user: await api.createUser({ displayName: 'Maya Okafor' }),
+    path: '/profile',
+  });
+
+  await choosePhoto(page, { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('plain text') });
+  await expect(page.getByText(/^That file isn't a photo/)).toBeVisible();
+
+  await choosePhoto(page, HEIC_PHOTO_PATH);
+  await expect(page.locator('img').first()).toHaveJSProperty('naturalWidth', 512);
+});
+
 test('an uploaded photo is shown, and is part of the exported data', async ({ api, openApp }) => {
   const page = await openApp({
     user: await api.createUser({ displayName: 'Maya Okafor' }),
     path: '/account',
   });
   await page.getByRole('button', { name: 'Profile' }).click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Add photo');
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await choosePhoto(page, PHOTO_PATH);
   await expect(page.locator('img').first()).toHaveJSProperty('naturalWidth', 512);
 
   await clickButton(page, 'Back');
