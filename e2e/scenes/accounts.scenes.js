@@ -19,6 +19,20 @@ test('sign-in', async ({ openApp, captureScreen }) => {
   await captureScreen(page, 'sign-in-code');
 });
 
+test('sign-in with every provider', async ({ openApp, captureScreen }) => {
+  const items = [
+    { id: 'google', kind: 'oidc', displayName: 'Google' },
+    { id: 'apple', kind: 'oidc', displayName: 'Apple' },
+    { id: 'oidc', kind: 'oidc', displayName: 'Company sign-in' },
+    { id: 'email', kind: 'email', displayName: 'Email' },
+  ];
+  const page = await openApp({ path: '/privacy' });
+  await page.route('**/auth/providers', (route) => route.fulfill({ json: { items } }));
+  await page.goto('/sign-in');
+  await expect(page.getByRole('button', { name: 'Continue with Apple' })).toBeVisible();
+  await captureScreen(page, 'sign-in-providers');
+});
+
 test('invited visitor', async ({ openApp, captureScreen }) => {
   const page = await openApp({ path: '/invite/ABCD2345' });
   await expect(page.getByRole('button', { name: 'Email me a code' })).toBeVisible();

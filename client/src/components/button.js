@@ -20,6 +20,7 @@ export function Button({
   variant = 'primary',
   size = 'regular',
   icon,
+  leading,
   isLoading = false,
   className = '',
   ...props
@@ -39,7 +40,7 @@ export function Button({
       {gradient ? <GradientFill name={gradient} /> : null}
       {/* The hidden label keeps the button's width while the spinner shows. */}
       <View className={`max-w-full flex-row items-center gap-2 ${isLoading ? 'opacity-0' : ''}`}>
-        {icon ? <Icon name={icon} size={isCompact ? 16 : 18} tone={tone} /> : null}
+        {icon ? <Icon name={icon} size={isCompact ? 16 : 18} tone={tone} /> : leading}
         <Text variant={isCompact ? 'label' : 'heading'} tone={tone} className="shrink text-center">
           {label}
         </Text>

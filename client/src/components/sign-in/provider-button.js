@@ -5,6 +5,8 @@ import { useStartProviderSignIn } from '~/api/auth';
 import { Button } from '~/components/button';
 import { useErrorToast } from '~/hooks/use-error-toast';
 
+import { ProviderLogo } from './provider-logo';
+
 /** Starts the sign-in with one OpenID Connect `provider`. */
 export function ProviderButton({ provider }) {
   const { t } = useTranslation();
@@ -18,7 +20,7 @@ export function ProviderButton({ provider }) {
   return (
     <Button
       variant="secondary"
-      icon="log-in"
+      leading={<ProviderLogo providerId={provider.id} />}
       label={t('signIn.continueWith', { provider: provider.displayName })}
       isLoading={startSignIn.isPending}
       onPress={() => startSignIn.mutate(provider.id, { onSuccess: openCallback, onError: showErrorToast })}
