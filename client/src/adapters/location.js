@@ -2,8 +2,12 @@ import * as Battery from 'expo-battery';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { AppState, Linking, Platform } from 'react-native';
+import notifee, { AndroidImportance } from 'react-native-notify-kit';
+
+import { NOTIFICATION_ICON } from './notifications';
 
 const TASK_NAME = 'share-location';
+const NOTIFICATION_ID = 'location-sharing';
 
 /**
  * @typedef {'granted' | 'undetermined' | 'denied' | 'servicesOff' | 'approximate' | 'whileInUse'} LocationAccess
@@ -25,6 +29,8 @@ async function getAccess() {
  * OS can launch the app for the task alone, and expo-task-manager unregisters a task that is not defined.
  */
 export function createLocation() {
+  let hasStartedService = false;
+
   return {
     getAccess,
 
@@ -49,11 +55,11 @@ export function createLocation() {
     },
 
     /** Starts updates, or restarts them when they are running. */
-    startUpdates({ intervalMs, notification }) {
+    async startUpdates({ intervalMs, notification }) {
       // Android rejects `foregroundService` in the background. Without the option, a restart there renews the
       // location request and leaves the running service alone.
       const canStartService = Platform.OS === 'android' && AppState.currentState === 'active';
-      return Location.startLocationUpdatesAsync(TASK_NAME, {
+      await Location.startLocationUpdatesAsync(TASK_NAME, {
         accuracy: Location.Accuracy.Highest,
         timeInterval: intervalMs,
         // A parked member keeps reporting: no distance filter, and no automatic pause on iOS.
@@ -67,12 +73,37 @@ export function createLocation() {
           foregroundService: { notificationTitle: notification.title, notificationBody: notification.body },
         }),
       });
+      if (!canStartService) return;
+      hasStartedService = true;
+      await notifee.cancelNotification(NOTIFICATION_ID);
+    },
+
+    /**
+     * Shows `notification` for updates that run without Android's foreground service, as they do when the OS
+     * restores the task after a reboot. iOS shows its own indicator.
+     */
+    async showNotification({ title, body }) {
+      if (Platform.OS !== 'android' || hasStartedService) return;
+      const channel = { id: NOTIFICATION_ID, name: title, importance: AndroidImportance.LOW };
+      await notifee.displayNotification({
+        id: NOTIFICATION_ID,
+        title,
+        body,
+        android: {
+          channelId: await notifee.createChannel(channel),
+          smallIcon: NOTIFICATION_ICON,
+          ongoing: true,
+          autoCancel: false,
+        },
+      });
     },
 
     async stopUpdates() {
+      hasStartedService = false;
       if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
         await Location.stopLocationUpdatesAsync(TASK_NAME);
       }
+      await notifee.cancelNotification(NOTIFICATION_ID);
     },
 
     /** Returns the OS's cached location or null, without turning a receiver on. Needs the permission. */

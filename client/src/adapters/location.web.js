@@ -71,6 +71,9 @@ export function createLocation() {
       );
     },
 
+    /** The browser shows its own indicator. */
+    async showNotification() {},
+
     stopUpdates,
     getLastKnownLocation: async () => lastPosition,
     getCurrentLocation,

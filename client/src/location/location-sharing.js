@@ -1,5 +1,6 @@
 import { shallowEqual } from 'react-redux';
 
+import { ROUTED_TOPIC } from '~/navigation/notification-routing';
 import { updateSettings } from '~/redux/settings-slice';
 import { createEmitter } from '~/utils/emitter';
 
@@ -46,7 +47,8 @@ export function startLocationSharing({ adapters, api, i18n, radio, ready, sessio
     onStall: () =>
       notifications.show({
         id: STALL_NOTIFICATION_ID,
-        topic: 'location',
+        topic: ROUTED_TOPIC,
+        data: { type: 'location.stalled', orgId: target.orgId },
         title: i18n.t('map.stalled.title'),
         body: i18n.t('map.stalled.body'),
       }),

@@ -43,7 +43,10 @@ export function createTracker({
     if (configuration === null) {
       await location.stopUpdates();
       appliedConfiguration = null;
-    } else if (appState.isActive() || isRestart) {
+      return;
+    }
+    if (!appState.isActive()) await location.showNotification(getNotification());
+    if (appState.isActive() || isRestart) {
       // Android starts the service with the persistent notification only from the foreground, so a restart in
       // the background is repeated on return.
       appliedConfiguration = undefined;

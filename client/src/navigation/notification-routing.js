@@ -13,6 +13,7 @@ const DESTINATIONS = new Map([
   ['broadcast.live', {}],
   ['broadcast.missed', {}],
   ['channel.moved', {}],
+  ['location.stalled', { href: '/map' }],
 ]);
 
 /** Opens the screen for a tapped push or local notification, also one that launched the app. */

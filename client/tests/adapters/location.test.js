@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
+import notifee from 'react-native-notify-kit';
 
 import { createLocation } from '~/adapters/location';
 
@@ -14,14 +15,17 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: jest.fn(),
   getBackgroundPermissionsAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
+  hasStartedLocationUpdatesAsync: async () => false,
 }));
+jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
 
 const GRANTED = { granted: true, status: 'granted' };
+const NOTIFICATION = { title: 'Title', body: 'Body' };
 const DENIED = { granted: false, status: 'denied' };
 
 async function getStartOptions(appState) {
   AppState.currentState = appState;
-  await createLocation().startUpdates({ intervalMs: 15_000, notification: { title: 'Title', body: 'Body' } });
+  await createLocation().startUpdates({ intervalMs: 15_000, notification: NOTIFICATION });
   return Location.startLocationUpdatesAsync.mock.lastCall[1];
 }
 
@@ -56,6 +60,33 @@ test('Android gets the foreground service that exempts it from Doze', async () =
 
 test('a restart in the background does not ask for the service, which Android would refuse', async () => {
   expect(await getStartOptions('background')).not.toHaveProperty('foregroundService');
+});
+
+describe('the notification for updates without the foreground service', () => {
+  beforeEach(() => jest.clearAllMocks());
+
+  test('is shown on Android only', async () => {
+    await createLocation().showNotification(NOTIFICATION);
+
+    const expected = { android: [[{ ...NOTIFICATION, android: { ongoing: true } }]], ios: [] }[Platform.OS];
+    expect(notifee.displayNotification.mock.calls).toMatchObject(expected);
+  });
+
+  test("is not shown beside the service's own", async () => {
+    const location = createLocation();
+    AppState.currentState = 'active';
+    await location.startUpdates({ intervalMs: 15_000, notification: NOTIFICATION });
+
+    await location.showNotification(NOTIFICATION);
+
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+  });
+
+  test('is removed when updates stop', async () => {
+    await createLocation().stopUpdates();
+
+    expect(notifee.cancelNotification).toHaveBeenCalledWith('location-sharing');
+  });
 });
 
 test('the task passes locations on and ignores errors', async () => {

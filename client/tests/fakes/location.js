@@ -15,6 +15,7 @@ export function createFakeLocation({ access = 'granted', accessAfterRequest = 'g
       location.updates = options;
       location.startCount += 1;
     },
+    showNotification: jest.fn(),
     stopUpdates: async () => void (location.updates = null),
     getLastKnownLocation: async () => location.lastKnownLocation,
     getCurrentLocation: async () => location.lastKnownLocation,

@@ -200,6 +200,16 @@ test('a fix that launches the app in the background is uploaded', async () => {
   ]);
 });
 
+test('sharing that the OS resumes in the background is announced', async () => {
+  const { location } = await relaunchInBackground(await startSharing());
+
+  await settlePromises();
+
+  expect(location.showNotification).toHaveBeenCalledWith(
+    expect.objectContaining({ title: 'Sharing your location' }),
+  );
+});
+
 test("the device's latest fix is available, and not sent, while sharing is off", async () => {
   const { runtime, adapters, getBatches } = await startSharing({ settings: {} });
   adapters.location.lastKnownLocation = buildLocation(1000);
@@ -239,6 +249,16 @@ describe('field failures', () => {
     expect(adapters.location.startCount).toBe(3);
     expect(runtime.locationSharing.getSnapshot().isStalled).toBe(true);
     expect(adapters.notifications.shown.get('location-stalled').title).toBe('Your location is not updating');
+  });
+
+  test('a tap on the warning opens the Map tab', async () => {
+    const { runtime, adapters } = await startSharing();
+    adapters.clock.advance(2 * WATCHDOG_TIMEOUT_MS);
+
+    adapters.notifications.press('location-stalled');
+    await settlePromises();
+
+    expect(runtime.navigation.getRequest().href).toBe('/map');
   });
 
   test('a fix withdraws the warning', async () => {
