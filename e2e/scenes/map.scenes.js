@@ -1,5 +1,6 @@
 import { getGeolocation, uploadFixes } from '../support/location-fixes.js';
 import { ALL_VARIANTS, expect, test } from '../support/scene-fixtures.js';
+import { VIEWPORTS } from '../support/viewports.js';
 
 const SHARING_DEVICE = {
   path: '/map',
@@ -63,6 +64,32 @@ test('team on the map', async ({ api, openApp, connectSocket, captureScreen }) =
   await page.getByRole('button', { name: 'Show as a list' }).click();
   await expect(page.getByText('Nina Berg')).toBeAttached();
   await captureScreen(page, 'list', ALL_VARIANTS);
+});
+
+test('member sheet on a short screen', async ({ api, openApp, captureScreen }) => {
+  const { maya, yard } = await createCouriers(api);
+  const settings = { sharingOn: true, selectedChannelIds: { [maya.orgId]: yard.id } };
+  const page = await openApp({ user: maya, ...SHARING_DEVICE, settings, viewport: VIEWPORTS.narrow });
+  await page.getByRole('button', { name: 'Show as a list' }).click();
+  await page.getByRole('button', { name: /Luis Bravo/ }).click();
+  await page.getByRole('button', { name: 'Center' }).click();
+  await captureScreen(page, 'short-sheet', ['narrow']);
+
+  await page.getByRole('button', { name: 'Show details' }).click();
+  await captureScreen(page, 'short-sheet-details', ['narrow']);
+
+  await page.getByText('Show trail').click();
+  await captureScreen(page, 'short-sheet-trail', ['narrow']);
+});
+
+test('no tiles', async ({ api, openApp, captureScreen }) => {
+  const { maya } = await createCouriers(api);
+  const page = await openApp({ user: maya, ...SHARING_DEVICE, path: '/map?tiles=refused' });
+  await expect(page.getByText('You', { exact: true })).toBeVisible();
+  await captureScreen(page, 'no-tiles', ALL_VARIANTS);
+
+  await page.getByRole('button', { name: /Luis Bravo/ }).click();
+  await captureScreen(page, 'no-tiles-sheet', ['light', 'narrow']);
 });
 
 test('first use', async ({ api, openApp, captureScreen }) => {

@@ -66,7 +66,11 @@ export function MemberMap({
 
   const hasFittedRef = useRef(entries.length > 0);
 
+  // A fitted trail is fitted again when the sheet changes its height.
+  const fittedPositionsRef = useRef(null);
+
   function moveCamera(nextCamera) {
+    fittedPositionsRef.current = null;
     hasFittedRef.current = true;
     mapRef.current.moveCamera(nextCamera);
   }
@@ -94,6 +98,10 @@ export function MemberMap({
 
   // The selected marker must not end up under the sheet that it opens.
   const revealSelection = useEffectEvent(() => {
+    if (trail && fittedPositionsRef.current === trail) {
+      moveCamera(getCamera(trail));
+      return;
+    }
     const fix = entries.find((entry) => entry.userId === selectedUserId)?.fix;
     if (!fix) return;
     const { x, y } = getCameraOffset(camera, fix);
@@ -107,7 +115,10 @@ export function MemberMap({
   }, [selectedUserId, insets.bottom]);
 
   useImperativeHandle(ref, () => ({
-    fitPositions: (positions) => moveCamera(getCamera(positions)),
+    fitPositions(positions) {
+      moveCamera(getCamera(positions));
+      fittedPositionsRef.current = positions;
+    },
     centerPosition: (position) => moveCamera(getCamera([position], Math.max(camera.zoom, STREET_ZOOM))),
   }));
 

@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useChannels } from '~/api/channels';
@@ -13,6 +14,8 @@ import { Text } from '~/components/text';
 import { FLOATING_SHADOW } from '~/constants/theme';
 
 const DISMISS_DISTANCE = 48;
+/** In a shorter window the whole sheet would cover most of the map. */
+const FULL_SHEET_MIN_WINDOW_HEIGHT = 700;
 
 /**
  * The card of one located member. It is not modal, so the map stays live and PTT stays in reach. Without
@@ -23,10 +26,21 @@ export function MemberSheet({ entry, origin, trail, onCenter, onShowTrail, onClo
   const { userId, displayName, callsign, photoUrl, orgId } = entry.member;
   const channel = useChannels(orgId).data?.find(({ id }) => id === entry.channelKey);
   const identity = [callsign, channel && t('map.sheet.onChannel', { channel: channel.name })].filter(Boolean);
+  const isCollapsible = useWindowDimensions().height < FULL_SHEET_MIN_WINDOW_HEIGHT && Boolean(onCenter);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsed = isCollapsible && !isExpanded;
+  // A short phone is narrow too, and the other button's label must fit on one line.
+  const isCenterCompact = isCollapsible && Boolean(children);
+  const hasStatusText = isCollapsed || entry.isSos || entry.isStale || entry.isSharingOff;
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(8)
     .onEnd(({ translationY }) => translationY > DISMISS_DISTANCE && onClose());
+
+  const collapseBefore = (moveMap) => () => {
+    setIsExpanded(false);
+    moveMap();
+  };
 
   return (
     <View
@@ -44,37 +58,52 @@ export function MemberSheet({ entry, origin, trail, onCenter, onShowTrail, onClo
               userId={userId}
               name={displayName}
               photoUrl={photoUrl}
-              size={52}
+              size={isCollapsible ? 40 : 52}
               isOnline={entry.isOnline}
             />
             <View className="flex-1 gap-0.5">
               <Text variant="title" role="heading" aria-level={2} numberOfLines={1}>
                 {displayName}
               </Text>
-              {identity.length > 0 ? (
+              {identity.length > 0 && !isCollapsed ? (
                 <Text variant="caption" tone="muted" numberOfLines={1}>
                   {identity.join(' · ')}
                 </Text>
               ) : null}
-              {entry.isSos || entry.isStale || entry.isSharingOff ? <MemberStatusText entry={entry} /> : null}
+              {hasStatusText ? <MemberStatusText entry={entry} /> : null}
             </View>
-            <IconButton icon="x" variant="plain" tone="muted" label={t('ui.close')} onPress={onClose} />
+            <View className="flex-row">
+              {isCollapsible ? (
+                <IconButton
+                  icon={isExpanded ? 'chevron-down' : 'chevron-up'}
+                  variant="plain"
+                  tone="muted"
+                  label={isExpanded ? t('map.sheet.hideDetails') : t('map.sheet.showDetails')}
+                  onPress={() => setIsExpanded(!isExpanded)}
+                />
+              ) : null}
+              <IconButton icon="x" variant="plain" tone="muted" label={t('ui.close')} onPress={onClose} />
+            </View>
           </View>
         </View>
       </GestureDetector>
       <ScrollView>
         <View className="gap-1.5 px-3 pb-3">
-          <MemberStats entry={entry} origin={origin} />
-          <TrailRow trail={trail} onShow={onShowTrail} />
+          {isCollapsed ? null : (
+            <>
+              <MemberStats entry={entry} origin={origin} />
+              <TrailRow trail={trail} onShow={onShowTrail && collapseBefore(onShowTrail)} />
+            </>
+          )}
           {onCenter || children ? (
             <View className="flex-row gap-2 pt-1">
               {onCenter ? (
                 <Button
                   variant="secondary"
-                  icon="crosshair"
+                  icon={isCenterCompact ? undefined : 'crosshair'}
                   label={t('map.sheet.center')}
-                  onPress={onCenter}
-                  className="flex-1"
+                  onPress={collapseBefore(onCenter)}
+                  className={isCenterCompact ? '' : 'flex-1'}
                 />
               ) : null}
               {children}

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useImperativeHandle, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -11,7 +12,7 @@ import { ViewportContext } from './viewport-context';
 const IDLE_DELAY_MS = 120;
 const WHEEL_DELTA_PER_ZOOM_LEVEL = 300;
 
-/** The stand-in's `MapView`. Drag pans; pinch and the mouse wheel zoom. */
+/** The stand-in's `MapView`. Drag pans; pinch and the mouse wheel zoom. `?tiles=refused` imitates a refused key. */
 export function GridMapView({
   ref,
   initialCamera,
@@ -19,6 +20,7 @@ export function GridMapView({
   isInteractive,
   onCameraChange,
   onTilesLoaded,
+  onError,
   onPress,
   children,
 }) {
@@ -28,7 +30,8 @@ export function GridMapView({
   const { land, road } = MAP_COLORS[scheme];
 
   useImperativeHandle(ref, () => ({ moveCamera: setCamera }));
-  useEffect(() => void onTilesLoaded(), [onTilesLoaded]);
+  const reportTiles = useLocalSearchParams().tiles === 'refused' ? onError : onTilesLoaded;
+  useEffect(() => void reportTiles(), [reportTiles]);
   useEffect(() => {
     const timerId = setTimeout(() => onCameraChange(camera), IDLE_DELAY_MS);
     return () => clearTimeout(timerId);
