@@ -1,17 +1,26 @@
-import { requireNativeModule } from 'expo-modules-core';
 import { Platform } from 'react-native';
-
-import { createPush } from '~/adapters/push';
 
 const DATA = { type: 'direct.missed', orgId: 'org_harbour' };
 
-const tokenModule = requireNativeModule('ExpoPushTokenManager');
-const emitterModule = requireNativeModule('ExpoNotificationsEmitter');
+let launchResponse = null;
+
+const NATIVE_METHODS = {
+  ExpoPushTokenManager: { getDevicePushTokenAsync: async () => 'native-token' },
+  ExpoNotificationsEmitter: {
+    getLastNotificationResponse: () => launchResponse,
+    clearLastNotificationResponse: () => void (launchResponse = null),
+  },
+};
+
+// Only the native halves are replaced, so the library's own JavaScript runs.
+const core = require('expo-modules-core');
+jest
+  .spyOn(core, 'requireNativeModule')
+  .mockImplementation((name) => Object.assign(new core.NativeModule(), NATIVE_METHODS[name]));
+const { createPush } = require('~/adapters/push');
 
 function setLaunchContent(content) {
-  let response = content && { notification: { request: { content } } };
-  emitterModule.getLastNotificationResponse = () => response;
-  emitterModule.clearLastNotificationResponse = () => void (response = null);
+  launchResponse = { notification: { request: { content } } };
 }
 
 function collectPresses() {
@@ -21,8 +30,6 @@ function collectPresses() {
 }
 
 test("returns the platform's own token", async () => {
-  tokenModule.getDevicePushTokenAsync = async () => 'native-token';
-
   expect(await createPush().getDevice()).toEqual({ token: 'native-token', platform: Platform.OS });
 });
 
