@@ -63,7 +63,7 @@ test('a direct talk carries speech both ways, to nobody else, survives a reload 
   await owner.joinChannel(team.channelId);
   const { callerPage, calleePage } = await startRing({ recordAudio: true });
 
-  await getButton(calleePage, 'Accept').click();
+  await calleePage.keyboard.press('Space');
   for (const page of [callerPage, calleePage]) await expect(getButton(page, 'End')).toBeVisible();
   await waitForPttLabel(callerPage, 'Hold to talk');
   await pressPttButton(callerPage);

@@ -13,10 +13,10 @@ export function useNavigationRequests() {
     if (!request) return;
     navigation.clearRequest();
     const { href, isNewOrganisation } = request;
+    // Ride mode already talks to the other party, and a rider cannot find their way back to it.
+    const isShown = pathname === href || (pathname === '/ride' && href?.startsWith('/direct-sessions/'));
     // The open screens show the previous organisation's channels and members.
     if (isNewOrganisation) router.dismissTo('/');
-    // Ride mode talks to whoever the PTT key does, and a rider cannot find their way back to it.
-    else if (pathname === '/ride' || pathname === href) return;
-    if (href) router.navigate(href);
+    if (href && (isNewOrganisation || !isShown)) router.navigate(href);
   }, [navigation, request, pathname]);
 }

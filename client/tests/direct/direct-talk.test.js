@@ -116,6 +116,15 @@ describe('an admin call', () => {
     expect([countTones('adminRing'), countTones('ring')]).toEqual([1, 0]);
   });
 
+  test('does not announce a return to the channel when it replaces a talk', async () => {
+    const { directTalk, reportState, countTones } = await createActiveCall();
+    await reportState(ADMIN_CALL);
+
+    await Promise.all([directTalk.acceptCall(ADMIN_CALL.id), reportState({ state: 'ended' })]);
+
+    expect(countTones('directEnded')).toBe(0);
+  });
+
   test('leaves an active talk in place until it is accepted', async () => {
     const { runtime, directTalk, reportState } = await createActiveCall();
 

@@ -27,8 +27,10 @@ export function CallDialog({ call }) {
 
   return (
     <OverlayModal label={label} onClose={minimiseCall}>
+      {/* A browser focuses the first focusable element. On a button, the space bar would not accept. */}
       <View
-        className="flex-1 items-center justify-center bg-backdrop px-4"
+        tabIndex={-1}
+        className="flex-1 items-center justify-center bg-backdrop px-4 web:outline-none"
         style={{ paddingTop: insets.top + PAGE_PADDING, paddingBottom: insets.bottom + PAGE_PADDING }}
       >
         <View
@@ -45,7 +47,7 @@ export function CallDialog({ call }) {
               onPress={minimiseCall}
             />
           </View>
-          <ScrollView contentContainerClassName="items-center gap-3 px-5">
+          <ScrollView tabIndex={0} contentContainerClassName="items-center gap-3 px-5">
             <RingingAvatar haloName={haloName} {...peer.avatarProps} />
             <View className="gap-1">
               <Text variant="display" role="heading" aria-level={2} numberOfLines={2} className="text-center">

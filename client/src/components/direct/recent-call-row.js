@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar } from '~/components/avatar';
-import { Badge } from '~/components/badge';
 import { CallIcon } from '~/components/direct/call-icon';
 import { Icon } from '~/components/icon';
 import { ListRow } from '~/components/list-row';
@@ -45,12 +44,12 @@ export function RecentCallRow({ directSession, onlineUserIds, nowMs }) {
     <ListRow
       leading={<Avatar {...peer.avatarProps} isOnline={onlineUserIds?.has(peerId)} />}
       title={peer.name}
-      badge={adminLabel ? <Badge label={t('direct.list.admin')} icon="shield" tone="warning" /> : null}
+      badge={adminLabel ? <Icon name="shield" size={16} tone="warning" /> : null}
       subtitle={
         <View className="flex-row items-center gap-1">
           <Icon name={outcome.icon} size={14} tone={outcome.tone} />
           <Text variant="caption" tone={outcome.tone} numberOfLines={1} className="shrink">
-            {outcome.text}
+            {[outcome.text, adminLabel].filter(Boolean).join(' · ')}
           </Text>
         </View>
       }

@@ -136,7 +136,7 @@ export function MapScreen() {
               onClose={() => setSelectedUserId(null)}
             >
               {selectedUserId === ownUserId ? null : (
-                <DirectTalkButton userId={selectedUserId} className="flex-1" />
+                <DirectTalkButton userId={selectedUserId} className="min-w-[148px] flex-1" />
               )}
             </MemberSheet>
           </View>
