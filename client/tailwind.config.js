@@ -1,14 +1,4 @@
-const { DESKTOP_MIN_WIDTH, THEME_COLORS } = require('./src/constants/theme');
-
-function toKebabCase(name) {
-  return name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
-}
-
-function createCssVariables(colors) {
-  return Object.fromEntries(
-    Object.entries(colors).map(([name, value]) => [`--color-${toKebabCase(name)}`, value]),
-  );
-}
+const { createCssVariables, DESKTOP_MIN_WIDTH, THEME_COLORS, toKebabCase } = require('./src/constants/theme');
 
 const colorNames = Object.keys(THEME_COLORS.light).map(toKebabCase);
 

@@ -15,6 +15,7 @@ import { createStore } from '~/redux/store';
 import { startSessionRenewal } from '~/session/renewal';
 import { startRevocationQueue } from '~/session/revocation-queue';
 import { createSession } from '~/session/session';
+import { startSos } from '~/sos';
 
 /** Builds and starts everything that works without a mounted screen. */
 export function createRuntime(adapters) {
@@ -50,6 +51,7 @@ export function createRuntime(adapters) {
   runtime.navigation = createNavigation(runtime);
   runtime.directTalk = startDirectTalk(runtime);
   startDispatch(runtime);
+  runtime.sos = startSos(runtime);
   startNotificationRouting(runtime);
   return runtime;
 }

@@ -50,8 +50,8 @@ export async function startApiServer(environment) {
     port,
     url,
     getLog: () => log,
-    async stop() {
-      child.kill();
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
       await exit;
       await rm(uploadDirectory, { recursive: true });
     },

@@ -5,6 +5,7 @@ import { ProfileSetup } from '~/components/account/profile-setup';
 import { CallFrame } from '~/components/direct/call-frame';
 import { PageStack } from '~/components/navigation/page-stack';
 import { PendingScreen } from '~/components/navigation/pending-screen';
+import { SosFrame } from '~/components/sos/sos-frame';
 import { useSession } from '~/hooks/use-session';
 
 /** Requires a signed-in user who has set up a profile. */
@@ -16,10 +17,12 @@ export default function SessionLayout() {
   if (!meQuery.data) return <PendingScreen query={meQuery} />;
   if (meQuery.data.displayName === null) return <ProfileSetup user={meQuery.data} />;
   return (
-    <CallFrame>
-      <PageStack>
-        <Stack.Screen name="(organisation)" />
-      </PageStack>
-    </CallFrame>
+    <SosFrame>
+      <CallFrame>
+        <PageStack>
+          <Stack.Screen name="(organisation)" />
+        </PageStack>
+      </CallFrame>
+    </SosFrame>
   );
 }

@@ -8,6 +8,7 @@ import { createBle } from './ble';
 import { createClock } from './clock';
 import { createCodec } from './codec';
 import { createDeepLinks } from './deep-links';
+import { createDialler } from './dialler';
 import { createHaptics } from './haptics';
 import { createHardwareKeys } from './hardware-keys';
 import { createKeepAwake } from './keep-awake';
@@ -36,6 +37,7 @@ export function createAdapters() {
     clock: createClock(),
     codec: createCodec(),
     deepLinks: createDeepLinks(),
+    dialler: createDialler(),
     haptics: createHaptics(),
     hardwareKeys: createHardwareKeys(),
     http: axios.getAdapter('xhr'),

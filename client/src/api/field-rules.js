@@ -31,6 +31,17 @@ export function createNameRule(t, { minLength, maxLength }) {
   });
 }
 
+/** An optional line of text within the limit `{maxLength}`. */
+export function createNoteRule(t, { maxLength }) {
+  return createRule(
+    (text) => normaliseName(text.replace(/\p{Cc}/gu, ' ')),
+    (note) => {
+      const length = countCodePoints(note);
+      return length > maxLength ? t('validation.tooLong', { count: maxLength, length }) : null;
+    },
+  );
+}
+
 /** An optional callsign, upper-cased; null when empty. */
 export function createCallsignRule(t) {
   const { maxLength, pattern } = constraints.ProfileUpdate.callsign;

@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useRuntime } from '~/contexts/runtime-context';
 import { useSession } from '~/hooks/use-session';
+import { removeUserSosEntries } from '~/redux/sos-queue-slice';
 import { showToast } from '~/redux/toasts-slice';
 
 import { useApiMutation } from './mutations';
@@ -56,7 +57,9 @@ export function useDeleteAccount() {
   const { api, session, store, i18n } = useRuntime();
   return useMutation({
     mutationFn: async () => {
+      const { userId } = session.getSnapshot();
       await api.delete('/me');
+      store.dispatch(removeUserSosEntries(userId));
       await session.expire();
       store.dispatch(showToast({ message: i18n.t('account.delete.done'), tone: 'success' }));
     },

@@ -64,6 +64,7 @@ const GRADIENTS = {
   transmitting: [FILL_COLORS.warningFill, FILL_COLORS.transmittingFill],
   receiving: [FILL_COLORS.receivingFill, '#065f46'],
   danger: [FILL_COLORS.dangerFill, '#a81829'],
+  sos: ['#5a0f1b', INK],
   slate: ['#5b6b82', FILL_COLORS.slate],
 };
 
@@ -91,7 +92,20 @@ const PAGE_PADDING = 12;
 const WIDE_LAYOUT_MIN_WIDTH = 768;
 const DESKTOP_MIN_WIDTH = 1200;
 
+function toKebabCase(name) {
+  return name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+}
+
+/** Returns one scheme's `colors` as the CSS variables that the Tailwind colours read. */
+function createCssVariables(colors) {
+  return Object.fromEntries(
+    Object.entries(colors).map(([name, value]) => [`--color-${toKebabCase(name)}`, value]),
+  );
+}
+
 module.exports = {
+  createCssVariables,
+  toKebabCase,
   AVATAR_COLORS,
   DESKTOP_MIN_WIDTH,
   FLOATING_SHADOW,

@@ -5,7 +5,7 @@ import { Platform, useColorScheme } from 'react-native';
 
 import { THEME_COLORS } from '~/constants/theme';
 
-const SchemeContext = createContext('light');
+export const SchemeContext = createContext('light');
 
 /** Applies `preference` ('system', 'light' or 'dark') to the CSS variables and the status bar. */
 export function ThemeProvider({ preference, children }) {

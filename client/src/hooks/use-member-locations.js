@@ -1,13 +1,14 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
-import { applyLocationEvent, useLatestFixes } from '~/api/locations';
 import { useMembers } from '~/api/members';
 import { useRuntime } from '~/contexts/runtime-context';
+import { useLiveFixes } from '~/hooks/use-live-fixes';
 import { useNow } from '~/hooks/use-now';
 import { useRadio } from '~/hooks/use-radio';
+import { useSosAlerts } from '~/hooks/use-sos-alerts';
 import { createMemberEntry } from '~/location/member-status';
+import { getAlertFix } from '~/sos/alert-fix';
 
 const AGE_REFRESH_INTERVAL_MS = 2000;
 
@@ -16,32 +17,23 @@ const AGE_REFRESH_INTERVAL_MS = 2000;
  * (loading, offline, failed) a screen shows.
  */
 export function useMemberLocations(orgId) {
-  const { radio, adapters } = useRuntime();
-  const queryClient = useQueryClient();
+  const { radio } = useRuntime();
   const isFocused = useIsFocused();
   const membersQuery = useMembers(orgId);
-  const fixesQuery = useLatestFixes(orgId, isFocused);
+  const fixesQuery = useLiveFixes(orgId, isFocused);
+  const alerts = useSosAlerts(orgId);
   const nowMs = useNow(AGE_REFRESH_INTERVAL_MS);
   const onlineMembers = useRadio((snapshot) => snapshot.onlineMembers);
   const overview = useRadio((snapshot) => snapshot.overview);
   const members = membersQuery.data;
   const fixes = fixesQuery.data;
 
-  // Only an open map receives the organisation's fixes, which would otherwise drain every phone in a pocket.
-  useEffect(() => {
-    if (!isFocused) return undefined;
-    const subscriptions = [
-      radio.watchTopic('loc'),
-      radio.watchTopic('overview'),
-      radio.onEvent('loc', (event) =>
-        applyLocationEvent(queryClient, { orgId, event, nowMs: adapters.clock.now() }),
-      ),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [isFocused, radio, queryClient, orgId, adapters]);
+  useEffect(() => (isFocused ? radio.watchTopic('overview') : undefined), [isFocused, radio]);
 
   const entries = useMemo(() => {
     const fixesByUserId = new Map(fixes?.map((fix) => [fix.userId, fix]));
+    for (const alert of alerts)
+      fixesByUserId.set(alert.userId, getAlertFix(alert, fixesByUserId.get(alert.userId)));
     const channelKeysByUserId = new Map(onlineMembers?.map(({ userId, channelKey }) => [userId, channelKey]));
     const speakerIds = new Set(Object.values(overview).map(({ holderId }) => holderId));
     return (members ?? []).map((member) =>
@@ -49,9 +41,10 @@ export function useMemberLocations(orgId) {
         isOnline: onlineMembers ? channelKeysByUserId.has(member.userId) : member.isOnline,
         channelKey: channelKeysByUserId.get(member.userId),
         isSpeaking: speakerIds.has(member.userId),
+        isSos: alerts.some(({ userId }) => userId === member.userId),
       }),
     );
-  }, [members, fixes, nowMs, onlineMembers, overview]);
+  }, [members, fixes, alerts, nowMs, onlineMembers, overview]);
 
   return { entries, query: members ? fixesQuery : membersQuery };
 }

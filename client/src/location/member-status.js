@@ -27,7 +27,7 @@ const MINUTE_MS = 60_000;
  * @property {boolean} isLowBattery
  * @property {boolean} isStopped
  * @property {'sharingOff' | 'lowBattery' | 'offline' | null} staleReason
- * @property {boolean} [isSos] Set by the caller for a member with an open alert.
+ * @property {boolean} isSos The member has an active alert, so their fix is never hidden.
  */
 
 function roundAgeMs(ageMs) {
@@ -47,8 +47,8 @@ function getStaleReason({ isSharingOff, isLowBattery, isOnline }) {
  * @returns {MemberEntry}
  */
 export function createMemberEntry(member, latestFix, nowMs, presence = {}) {
-  const { isOnline = member.isOnline, channelKey = null, isSpeaking = false } = presence;
-  const fix = latestFix && nowMs - latestFix.recordedAtMs < HIDDEN_AFTER_MS ? latestFix : null;
+  const { isOnline = member.isOnline, channelKey = null, isSpeaking = false, isSos = false } = presence;
+  const fix = latestFix && (isSos || nowMs - latestFix.recordedAtMs < HIDDEN_AFTER_MS) ? latestFix : null;
   const ageMs = fix && roundAgeMs(nowMs - fix.recordedAtMs);
   const isStale = ageMs >= STALE_AFTER_MS;
   const isSharingOff = !fix?.isSharing;
@@ -60,6 +60,7 @@ export function createMemberEntry(member, latestFix, nowMs, presence = {}) {
     isOnline,
     channelKey,
     isSpeaking,
+    isSos,
     ageMs,
     isStale,
     isSharingOff,

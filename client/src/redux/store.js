@@ -3,6 +3,7 @@ import { PERSIST, FLUSH, persistReducer, persistStore } from 'redux-persist';
 
 import { broadcastsSlice } from './broadcasts-slice';
 import { settingsSlice } from './settings-slice';
+import { sosQueueSlice } from './sos-queue-slice';
 import { toastsSlice } from './toasts-slice';
 
 /** Creates the store. `rehydrated` resolves once the persisted slices have been read from `storage`. */
@@ -15,6 +16,7 @@ export function createStore(storage) {
     reducer: {
       broadcasts: persistSlice(broadcastsSlice, 1),
       settings: persistSlice(settingsSlice, 1),
+      sosQueue: persistSlice(sosQueueSlice, 1),
       toasts: toastsSlice.reducer,
     },
     middleware: (getDefaultMiddleware) =>

@@ -32,6 +32,7 @@ export function createFakeAdapters() {
     clock: createFakeClock(),
     codec: createFakeCodec(),
     deepLinks: { getUrl: (path) => `pushtalkwalkie://${path}` },
+    dialler: { open: jest.fn(async () => {}) },
     haptics: createFakeHaptics(),
     hardwareKeys: createFakeHardwareKeys(),
     http: createFakeHttp(),

@@ -33,6 +33,7 @@ export async function createTestRuntime({
     'POST /devices': null,
     'GET /orgs/:orgId/direct-sessions': { items: [], unseenMissedCount: 0 },
     'GET /me': user,
+    'GET /me/sos-alerts': { items: [] },
     'GET /orgs': { items: organisation ? [organisation] : [] },
     'GET /orgs/:orgId/members': { items: members },
     'GET /orgs/:orgId/channels': { items: channels },

@@ -127,6 +127,7 @@ ROUTE_TABLE = [
     Row((200, 200, 200, 403, 403, 401), f"GET {ORG}/sos-alerts"),
     Row((201, 201, 201, 403, 403, 401), f"POST {ORG}/sos-alerts", {"id": "{alert_id}"}),
     Row((403, 403, 403, 403, 403, 401), f"POST {ORG}/sos-alerts", {"id": "{alert_id}"}, scene.use_free_plan),
+    Row((200, 200, 200, 403, 403, 401), f"GET {ALERT}", None, scene.open_alert),
     Row((403, 403, 200, 403, 403, 401), f"PATCH {ALERT}", {"note": "Hurt"}, scene.open_alert),
     Row((403, 403, 200, 403, 403, 401), f"POST {ALERT}/cancel", None, scene.open_alert),
     Row((200, 200, 403, 403, 403, 401), f"POST {ALERT}/acknowledge", None, scene.open_alert),

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from tests.support.factories import add_member, create_team
 from tests.support.server import get_error
-from tests.support.sos import change_alert, send_alert
+from tests.support.sos import change_alert, get_alert_path, send_alert
 from walkie.jobs.maintenance import prune_location_fixes
 
 
@@ -59,6 +59,14 @@ async def test_history_is_for_supervisors_and_the_sender(server, team):
     counts = [len(await list_alerts(account, team)) for account in (team.supervisor, team.member, colleague)]
 
     assert counts == [1, 1, 0]
+
+
+async def test_channel_member_cannot_read_a_closed_alert_by_its_id(server, team):
+    colleague = await add_member(server, team.org_id)
+    alert = await send_alert(team)
+    await change_alert(team.member, alert, "cancel")
+
+    assert get_error(await colleague.get(get_alert_path(alert))) == (403, "forbidden")
 
 
 async def test_alert_outlives_its_channel(team):

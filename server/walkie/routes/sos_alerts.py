@@ -31,6 +31,13 @@ async def create_sos_alert(
     return await sos_alerts.create_alert(session, presence, membership=membership, body=body, now=now)
 
 
+@router.get("/orgs/{org_id}/sos-alerts/{alert_id}")
+async def get_sos_alert(
+    alert_id: PathId, membership: ActiveMembership, session: DatabaseSession, now: Now
+) -> SosAlertResponse:
+    return await sos_alerts.get_alert(session, membership=membership, alert_id=alert_id, now=now)
+
+
 @router.patch("/orgs/{org_id}/sos-alerts/{alert_id}")
 async def update_sos_alert(
     alert_id: PathId, body: SosAlertUpdate, membership: ActiveMembership, session: DatabaseSession, now: Now

@@ -68,6 +68,16 @@ async def create_alert(
     return response
 
 
+async def get_alert(
+    session: AsyncSession, *, membership: Membership, alert_id: str, now: datetime
+) -> SosAlertResponse:
+    """Return an alert in any state, to its sender or a supervisor."""
+    alert = await _lock_alert(session, membership=membership, alert_id=alert_id)
+    if alert.user_id != membership.user_id:
+        permissions.require_supervisor(membership)
+    return sos_visibility.describe_alert(alert, now=now)
+
+
 async def update_alert(
     session: AsyncSession, *, membership: Membership, alert_id: str, body: SosAlertUpdate, now: datetime
 ) -> SosAlertResponse:

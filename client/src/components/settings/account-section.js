@@ -7,6 +7,8 @@ import { ConfirmDialog } from '~/components/confirm-dialog';
 import { Section } from '~/components/section';
 import { SettingsRow } from '~/components/settings-row';
 import { useRuntime } from '~/contexts/runtime-context';
+import { useOwnSos } from '~/hooks/use-own-sos';
+import { isEntryUnsent } from '~/sos/entry-status';
 import { isOwner } from '~/utils/permissions';
 
 /** Links to the organisation and account screens, and sign-out. */
@@ -14,6 +16,7 @@ export function AccountSection() {
   const { t } = useTranslation();
   const { session } = useRuntime();
   const organisation = useOrganisation();
+  const ownSos = useOwnSos();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
 
   return (
@@ -55,6 +58,7 @@ export function AccountSection() {
         onConfirm={() => session.signOut()}
         title={t('settings.account.signOutTitle')}
         message={t('settings.account.signOutMessage')}
+        error={ownSos && isEntryUnsent(ownSos) ? t('sos.own.signOutWarning') : null}
         confirmLabel={t('account.signOut')}
       />
     </>

@@ -9,6 +9,7 @@ import { IconButton } from '~/components/icon-button';
 import { ScanBar } from '~/components/scan/scan-bar';
 import { ScanControl } from '~/components/scan/scan-control';
 import { Screen } from '~/components/screen';
+import { SosButton } from '~/components/sos/sos-button';
 import { AudioRouteControl } from '~/components/talk/audio-route-control';
 import { ChannelPanel } from '~/components/talk/channel-panel';
 import { ChannelSubtitle } from '~/components/talk/channel-subtitle';
@@ -60,6 +61,7 @@ export function ChannelTalkView({ channel, backHref }) {
               onPress={() => router.navigate(`/channel-settings/${channel.id}`)}
             />
           ) : null}
+          <SosButton channelKey={channel.id} />
         </Header>
       }
     >

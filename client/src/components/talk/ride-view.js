@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GradientFill } from '~/components/gradient-fill';
 import { Icon } from '~/components/icon';
 import { ScanBar } from '~/components/scan/scan-bar';
+import { SosButton } from '~/components/sos/sos-button';
 import { PttSurface } from '~/components/talk/ptt-surface';
 import { RecoveryButton } from '~/components/talk/recovery-button';
 import { SecondsLeft } from '~/components/talk/seconds-left';
@@ -78,6 +79,10 @@ export function RideView({ channel, onExit }) {
           {t('talk.ride.exit')}
         </Text>
       </Touchable>
+      {/* Far from where a glove lands to talk, because talking is a hold too. */}
+      <View className="absolute end-3 mt-[76px]" style={{ top: insets.top + PAGE_PADDING }}>
+        <SosButton channelKey={channel?.id} isLarge />
+      </View>
       <View
         pointerEvents="box-none"
         className="absolute w-full max-w-form gap-2 self-center px-6"

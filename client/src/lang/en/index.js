@@ -13,6 +13,7 @@ export { default as privacy } from './privacy.json';
 export { default as scan } from './scan.json';
 export { default as settings } from './settings.json';
 export { default as signIn } from './sign-in.json';
+export { default as sos } from './sos.json';
 export { default as talk } from './talk.json';
 export { default as ui } from './ui.json';
 export { default as validation } from './validation.json';

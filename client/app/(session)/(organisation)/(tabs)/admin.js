@@ -8,6 +8,7 @@ import { DispatchConsole } from '~/components/dispatch/dispatch-console';
 import { DispatchSection } from '~/components/dispatch/dispatch-section';
 import { Header } from '~/components/header';
 import { Screen } from '~/components/screen';
+import { SosInbox } from '~/components/sos/sos-inbox';
 import { useHasConsole } from '~/hooks/use-has-console';
 import { isSupervisor } from '~/utils/permissions';
 
@@ -32,6 +33,7 @@ export default function AdminScreen() {
   );
   return (
     <Screen header={header}>
+      <SosInbox />
       <DispatchSection />
       <TeamSection />
     </Screen>

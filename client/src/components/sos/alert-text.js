@@ -1,0 +1,35 @@
+import { getAlertTimeMs } from '~/api/sos-alerts';
+import { formatClockTime, formatRelativeTime } from '~/utils/format-time';
+
+const MINUTE_MS = 60_000;
+
+/** Joins the non-empty `parts` of a line of details. */
+export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** Returns the sender's display name. */
+export const getSenderName = (alert, t) => alert.sender.displayName ?? t('sos.unknownSender');
+
+/** Returns the props of the sender's `Avatar`. */
+export const getAvatarProps = ({ userId, sender }) => ({
+  userId,
+  name: sender.displayName ?? '',
+  photoUrl: sender.photoUrl,
+});
+
+/** Formats the time since the end of the sender's hold, in seconds during the first minute. */
+export function formatAlertAge(alert, nowMs, t) {
+  const createdAtMs = getAlertTimeMs(alert, 'createdAt');
+  const ageMs = nowMs - createdAtMs;
+  return ageMs >= 1000 && ageMs < MINUTE_MS
+    ? t('map.age.secondsAgo', { value: Math.floor(ageMs / 1000) })
+    : formatRelativeTime(createdAtMs, nowMs, t);
+}
+
+/** Returns who acknowledged `alert` and when, or null. */
+export function formatAcknowledgement(alert, t, language) {
+  if (!alert.acknowledgedAt) return null;
+  return t('sos.alert.acknowledgedBy', {
+    name: alert.ackByName ?? t('sos.unknownSupervisor'),
+    time: formatClockTime(alert.acknowledgedAt, language),
+  });
+}

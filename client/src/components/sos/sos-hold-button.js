@@ -1,0 +1,99 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useDispatch } from 'react-redux';
+
+import { ConfirmDialog } from '~/components/confirm-dialog';
+import { SosPill } from '~/components/sos/sos-pill';
+import { SOS_HOLD_DURATION_MS } from '~/constants/sos';
+import { useRuntime } from '~/contexts/runtime-context';
+import { showToast } from '~/redux/toasts-slice';
+
+/** A shaking hand must not end the hold. */
+const MAX_DRIFT = 120;
+const HIT_SLOP = 8;
+
+/** Returns the View props that call `onActivate` for a screen reader or a keyboard, and never for a touch. */
+function getActivationProps(onActivate) {
+  return Platform.OS === 'web'
+    ? {
+        onClick: (event) => event.detail === 0 && onActivate(),
+        onContextMenu: (event) => event.preventDefault(),
+      }
+    : {
+        onAccessibilityTap: onActivate,
+        accessibilityActions: [{ name: 'activate' }],
+        onAccessibilityAction: onActivate,
+      };
+}
+
+/** Sends an SOS after a 2 s hold. Screen readers and keyboards, which cannot hold, get a confirmation. */
+export function SosHoldButton({ orgId, channelKey, isLarge }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { hold, queue } = useRuntime().sos;
+  const [isHeld, setIsHeld] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  // A button that is unmounted during a hold never receives its end.
+  useEffect(() => (isHeld ? hold.stop : undefined), [isHeld, hold]);
+
+  function sendAlert() {
+    queue.sendAlert({ orgId, channelKey });
+    hold.stop();
+    setIsConfirming(false);
+  }
+
+  function openConfirmation() {
+    queue.preparePosition();
+    setIsConfirming(true);
+  }
+
+  const gesture = Gesture.LongPress()
+    .withTestId('sos-hold')
+    .runOnJS(true)
+    .minDuration(SOS_HOLD_DURATION_MS)
+    .maxDistance(MAX_DRIFT)
+    .shouldCancelWhenOutside(false)
+    .hitSlop(HIT_SLOP)
+    .onBegin(() => {
+      setIsHeld(true);
+      hold.start();
+      queue.preparePosition();
+    })
+    .onStart(sendAlert)
+    .onFinalize(() => {
+      const isEarly = hold.getStartTimeMs() !== null;
+      hold.stop();
+      setIsHeld(false);
+      if (isEarly) dispatch(showToast({ message: t('sos.button.releasedEarly') }));
+    });
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          collapsable={false}
+          role="button"
+          aria-label={t('sos.button.label')}
+          accessibilityHint={t('sos.button.screenReaderHint')}
+          className="rounded-full web:cursor-pointer web:select-none web:hover:opacity-85"
+          {...getActivationProps(openConfirmation)}
+        >
+          <SosPill isLarge={isLarge} isHeld={isHeld} />
+        </View>
+      </GestureDetector>
+      <ConfirmDialog
+        isDestructive
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        onConfirm={sendAlert}
+        title={t('sos.button.confirmTitle')}
+        message={t('sos.button.disclosure')}
+        confirmLabel={t('sos.button.confirm')}
+      />
+    </>
+  );
+}
