@@ -9,12 +9,12 @@ import { startApiServer } from '../support/api-server.js';
 import { createDatabase } from '../support/database.js';
 
 // The client is not an ES module package, so Playwright compiles its files to CommonJS.
-const require = createRequire(new URL('../../client/', import.meta.url));
+const require = createRequire(import.meta.url);
 const { configureStore } = require('@reduxjs/toolkit');
 const axios = require('axios');
-const { createApi } = require('./src/api/client.js');
-const { addSosEntry, sosQueueSlice, updateSosEntry } = require('./src/redux/sos-queue-slice.js');
-const { createSosDelivery } = require('./src/sos/sos-delivery.js');
+const { createApi } = require('../../client/src/api/client.js');
+const { addSosEntry, sosQueueSlice, updateSosEntry } = require('../../client/src/redux/sos-queue-slice.js');
+const { createSosDelivery } = require('../../client/src/sos/sos-delivery.js');
 
 const SEED = 20_270_111;
 const ALERT_COUNT = 200;
