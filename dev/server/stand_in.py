@@ -18,6 +18,7 @@ from websockets.typing import Subprotocol
 
 from walkie import limits
 from walkie.adapters.clock import Clock, SystemClock
+from walkie.cluster.memory import MemoryBroker, MemoryStore
 from walkie.errors import DomainError, InvalidSessionError
 from walkie.models import Channel, Membership, Organisation, Plan, Role
 from walkie.realtime import handshake
@@ -28,6 +29,8 @@ from walkie.realtime.errors import InvalidEventError, build_error_event
 from walkie.realtime.events import BINARY_SUBPROTOCOL
 from walkie.realtime.frame_writer import FrameWriter
 from walkie.realtime.hub import Hub
+from walkie.realtime.node import Node
+from walkie.realtime.peers import Peers
 from walkie.realtime.stream import Stream
 from walkie.realtime.tasks import BackgroundTasks
 from walkie.schemas.base import Schema
@@ -47,9 +50,11 @@ class StandInServer:
                 Channel(id=channel_id, is_private=False, is_dispatch=True) for channel_id in channel_ids
             ],
         )
-        self._clock = clock
         self._tasks = BackgroundTasks()
-        self._hub = Hub(clock=clock, tasks=self._tasks, load_access=self._get_access, observer=self)
+        node = Node(
+            clock=clock, tasks=self._tasks, store=MemoryStore(), peers=Peers(MemoryBroker()), observer=self
+        )
+        self._hub = Hub(node, load_access=self._get_access)
 
     async def start(self, port: int) -> Server:
         return await serve(
@@ -75,9 +80,7 @@ class StandInServer:
             try:
                 connection = self._authenticate_socket(websocket)
                 async with self._hub.admit_connection(connection) as entry:
-                    dispatcher = Dispatcher(
-                        connection, entry, clock=self._clock, on_service_event=_refuse_event
-                    )
+                    dispatcher = Dispatcher(connection, entry, on_service_event=_refuse_event)
                     async for message in websocket:
                         if isinstance(message, str):
                             await dispatcher.handle_text(message)

@@ -35,7 +35,6 @@ class OffsetClock(SystemClock):
 
     def __init__(self) -> None:
         self._wall_offset_ms = 0
-        self._monotonic_offset_ms = 0
         self._pending_timers: set[OffsetTimer] = set()
 
     def get_time(self) -> datetime:
@@ -44,18 +43,14 @@ class OffsetClock(SystemClock):
     def get_time_ms(self) -> int:
         return super().get_time_ms() + self._wall_offset_ms
 
-    def get_monotonic_ms(self) -> float:
-        return super().get_monotonic_ms() + self._monotonic_offset_ms
-
     def call_later(self, delay_ms: float, callback: Callable[[], object]) -> Timer:
         return OffsetTimer(delay_ms, callback, self._pending_timers)
 
     def advance(self, duration_ms: int) -> None:
         self._wall_offset_ms += duration_ms
-        self._monotonic_offset_ms += duration_ms
         for timer in self._pending_timers:
             timer.advance(duration_ms)
 
     def reset_wall_time(self) -> None:
-        """Return to the system's date and time. Monotonic time keeps its offset, as it must not decrease."""
+        """Return to the system's date and time."""
         self._wall_offset_ms = 0

@@ -4,8 +4,10 @@ import pytest
 import uvloop
 
 from tests.support.clock import ManualClock
+from tests.support.cluster import RunningCluster
 from tests.support.database import create_temporary_database, delete_all_rows
 from tests.support.factories import create_team
+from tests.support.redis_server import RedisServer
 from tests.support.server import RunningServer
 from tests.support.sockets import SocketFactory
 from walkie.adapters import create_adapters
@@ -20,6 +22,16 @@ class IsolatedSettings(Settings):
     @classmethod
     def settings_customise_sources(cls, settings_cls, init_settings, **other_sources):
         return (init_settings,)
+
+
+def pytest_addoption(parser):
+    parser.addoption(
+        "--cluster", action="store_true", help="split clients over two nodes; needs redis-server"
+    )
+
+
+def pytest_ignore_collect(collection_path, config):
+    return (collection_path.name == "cluster" and not config.getoption("--cluster")) or None
 
 
 def pytest_asyncio_loop_factories(config, item):
@@ -39,8 +51,21 @@ def clock():
 
 
 @pytest.fixture
-def settings(database_url, tmp_path):
+async def redis_server(request, tmp_path):
+    """None without --cluster."""
+    if not request.config.getoption("--cluster"):
+        yield None
+        return
+    running_redis = RedisServer(tmp_path)
+    await running_redis.start()
+    yield running_redis
+    await running_redis.kill()
+
+
+@pytest.fixture
+def settings(database_url, redis_server, tmp_path):
     return IsolatedSettings(
+        redis_url=redis_server and redis_server.url,
         database_url=database_url,
         session_secret="test-secret-of-at-least-32-characters",
         public_url="http://127.0.0.1",
@@ -57,7 +82,7 @@ def adapters(settings, clock):
 @pytest.fixture
 async def server(settings, adapters):
     await delete_all_rows(settings.database_url)
-    running_server = RunningServer(settings, adapters)
+    running_server = (RunningCluster if settings.redis_url else RunningServer)(settings, adapters)
     await running_server.start()
     yield running_server
     await running_server.close()

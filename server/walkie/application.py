@@ -7,6 +7,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from pydantic.alias_generators import to_camel
 
 from walkie.adapters import Adapters
+from walkie.cluster import create_backends
 from walkie.context import AppContext
 from walkie.database import Database
 from walkie.jobs import create_scheduler
@@ -36,7 +37,8 @@ class Application(FastAPI):
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     """Build the application. Nothing connects or starts until its lifespan begins."""
     database = Database(settings.database_url)
-    realtime = RealtimeRuntime(database=database, clock=adapters.clock)
+    store, broker = create_backends(settings)
+    realtime = RealtimeRuntime(database=database, clock=adapters.clock, store=store, broker=broker)
     mailer = Mailer(settings=settings, database=database, clock=adapters.clock, sender=adapters.mail_sender)
     context = AppContext(
         settings=settings,
@@ -47,7 +49,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         push_delivery=PushDelivery(
             database=database, clock=adapters.clock, presence=realtime.hub, sender=adapters.push_sender
         ),
-        rate_limiter=RateLimiter(adapters.clock),
+        rate_limiter=RateLimiter(store, adapters.clock),
         location_writer=LocationWriter(database, adapters.clock),
     )
 
@@ -59,12 +61,13 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
                     serve_metrics(host=settings.metrics_host, port=settings.metrics_port)
                 )
             stack.push_async_callback(database.close)
+            stack.push_async_callback(store.close)
             stack.push_async_callback(context.location_writer.close)
             stack.push_async_callback(context.push_delivery.close)
             await realtime.start()
             stack.push_async_callback(realtime.stop)
             stack.push_async_callback(mailer.outbox.close)
-            scheduler = create_scheduler(context)
+            scheduler = create_scheduler(context, store)
             scheduler.start()
             stack.callback(scheduler.shutdown)
             yield

@@ -78,3 +78,8 @@ class RateLimitedError(DomainError):
 class DatabaseUnavailableError(DomainError):
     status_code = 503
     code = "database_unavailable"
+
+
+class ClusterUnavailableError(DomainError):
+    status_code = 503
+    code = "cluster_unavailable"

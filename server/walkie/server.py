@@ -1,10 +1,13 @@
+import asyncio
 import signal
+import sys
 from types import FrameType
 
 import uvicorn
 from fastapi import FastAPI
 
 from walkie import limits
+from walkie.cluster.process_lock import DatabaseInUseError, ProcessLock
 from walkie.realtime.uvicorn_protocol import RelayProtocol
 from walkie.settings import Settings
 
@@ -48,4 +51,15 @@ class GracefulServer(uvicorn.Server):
 
 
 def run_server(app: FastAPI, settings: Settings) -> None:
-    GracefulServer(create_server_config(app, settings)).run()
+    config = create_server_config(app, settings)
+    lock = ProcessLock(settings.database_url, is_shared=settings.redis_url is not None)
+    try:
+        with asyncio.Runner(loop_factory=config.get_loop_factory()) as runner:
+            runner.run(_serve_with_lock(GracefulServer(config), lock))
+    except DatabaseInUseError as error:
+        sys.exit(str(error))
+
+
+async def _serve_with_lock(server: GracefulServer, lock: ProcessLock) -> None:
+    async with lock.hold(on_loss=lambda: server.handle_exit(signal.SIGTERM, None)):
+        await server.serve()

@@ -55,6 +55,8 @@ class Settings(DatabaseSettings):
     extra_web_origins: Annotated[list[BaseUrl], NoDecode, BeforeValidator(split_list)] = []
     app_scheme: str = "pushtalkwalkie"
 
+    redis_url: str | None = Field(default=None, pattern=r"^(rediss?|unix)://")
+
     host: str = "127.0.0.1"
     port: int = Field(default=8000, ge=0, le=65535)
     tls_cert_file: FilePath | None = None

@@ -170,7 +170,7 @@ async def test_addresses_of_one_ipv6_network_share_a_limit(server, email):
 
 async def test_codes_from_one_ip_address_are_rate_limited(server, email):
     for _ in range(limits.SIGN_IN_CODES_PER_ADDRESS.request_count):
-        server.context.rate_limiter.count_request(limits.SIGN_IN_CODES_PER_ADDRESS, "127.0.0.1")
+        await server.context.rate_limiter.count_request(limits.SIGN_IN_CODES_PER_ADDRESS, "127.0.0.1")
 
     assert get_error(await request_code(server, email)) == (429, "rate_limited")
 

@@ -9,6 +9,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from tests.support.clock import ManualClock
+from walkie.cluster.memory import MemoryBroker, MemoryStore
 from walkie.models import (
     Channel,
     DirectSession,
@@ -22,6 +23,8 @@ from walkie.realtime.access import OrganisationAccess
 from walkie.realtime.connection import Connection
 from walkie.realtime.dispatcher import Dispatcher
 from walkie.realtime.hub import Hub
+from walkie.realtime.node import Node
+from walkie.realtime.peers import Peers
 from walkie.realtime.tasks import BackgroundTasks
 from walkie.services.events import AccessChanged
 
@@ -76,9 +79,14 @@ class Simulation:
 
     def __init__(self):
         self.clock = ManualClock()
-        self.hub = Hub(
-            clock=self.clock, tasks=BackgroundTasks(), load_access=self._get_access, observer=Mock()
+        node = Node(
+            clock=self.clock,
+            tasks=BackgroundTasks(),
+            store=MemoryStore(),
+            peers=Peers(MemoryBroker()),
+            observer=Mock(),
         )
+        self.hub = Hub(node, load_access=self._get_access)
         self.devices = {}
 
     async def _get_access(self, org_id):
@@ -120,7 +128,7 @@ class Simulation:
         )
         stack = AsyncExitStack()
         entry = await stack.enter_async_context(self.hub.admit_connection(connection))
-        dispatcher = Dispatcher(connection, entry, clock=self.clock, on_service_event=Mock())
+        dispatcher = Dispatcher(connection, entry, on_service_event=Mock())
         self.devices[index] = (connection, dispatcher, stack)
         await self.send_events(index, [{"type": "join", "channelKey": key} for key in ("public", "direct")])
 

@@ -63,6 +63,6 @@ async def test_control_events_past_the_rate_limit_are_refused(team, limited_clie
 
 
 async def test_rate_limit_ends_with_its_window(team, clock, limited_client):
-    clock.advance(limits.SOCKET_EVENT_WINDOW_S * 1000)
+    clock.advance(limits.SOCKET_WINDOW_S * 1000)
 
     assert (await limited_client.join(team.channel_id))["type"] == "joined"

@@ -28,9 +28,6 @@ class ManualClock:
     def get_time_ms(self):
         return int(START_TIME.timestamp() * 1000 + self._elapsed_ms)
 
-    def get_monotonic_ms(self):
-        return self._elapsed_ms
-
     def call_later(self, delay_ms, callback):
         timer = ManualTimer(callback)
         heapq.heappush(self._timers, (self._elapsed_ms + max(delay_ms, 0), next(self._sequence), timer))

@@ -67,6 +67,7 @@ class RunningServer:
         self.ws_url = f"ws://127.0.0.1:{self.port}/ws"
         self.settings = settings.model_copy(update={"public_url": self.url})
         self.adapters = adapters
+        self.nodes = [self]
         self.clock = adapters.clock
         self.client = create_http_client(self.url)
 
@@ -82,13 +83,23 @@ class RunningServer:
 
     async def restart(self):
         """Replace the application with a new one on the same port and database."""
-        await self._server.shutdown()
+        await self.stop()
         await self.start()
 
-    async def close(self):
-        await self.client.aclose()
+    async def stop(self):
         await self._server.shutdown()
+
+    async def close(self):
+        await self.stop()
+        await self.release_resources()
+
+    async def release_resources(self):
+        await self.client.aclose()
         self._socket.close()
+
+    async def wait_until_idle(self):
+        """Wait for the background work of the sockets."""
+        await self.app.state.realtime.tasks.wait_until_idle()
 
     async def sign_in(self, email, display_name=None):
         """Return a new session for `email`, creating the user on first use."""

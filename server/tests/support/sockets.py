@@ -2,6 +2,7 @@
 
 import asyncio
 import base64
+import itertools
 import json
 import struct
 
@@ -20,8 +21,9 @@ def build_binary_audio(stream_id, seq, *packets):
 class SocketClient:
     """Binary messages appear as events of type "binary" with the bytes in "data"."""
 
-    def __init__(self, websocket):
+    def __init__(self, websocket, server=None):
         self.websocket = websocket
+        self._server = server
         self._unread_events = []
 
     async def send(self, event_type, **fields):
@@ -46,6 +48,11 @@ class SocketClient:
 
     async def synchronise(self):
         """Return once the server has handled all that was sent, and all that it has written has arrived."""
+        await self.exchange_heartbeat()
+        if await self._wait_for_peers():
+            await self.exchange_heartbeat()
+
+    async def exchange_heartbeat(self):
         await self.send("heartbeat")
         await self.receive("heartbeat")
 
@@ -57,18 +64,18 @@ class SocketClient:
 
     async def join(self, channel_key):
         await self.send("join", channelKey=channel_key)
-        return await self.receive("joined", "error")
+        return await self._receive_answer("joined", "error")
 
     async def request_floor(self, channel_key, **fields):
         """Return the answer to a floor request, after discarding earlier grants."""
         await self.synchronise()
         self._unread_events = [event for event in self._unread_events if event["type"] != "floor.granted"]
         await self.send("floor.request", channelKey=channel_key, **fields)
-        return await self.receive("floor.granted", "floor.busy", "error")
+        return await self._receive_answer("floor.granted", "floor.busy", "error")
 
     async def release_floor(self, channel_key):
         await self.send("floor.release", channelKey=channel_key)
-        return await self.receive("floor.released")
+        return await self._receive_answer("floor.released")
 
     async def wait_for_close_code(self):
         try:
@@ -76,18 +83,33 @@ class SocketClient:
         except ConnectionClosed as closure:
             return closure.rcvd.code
 
+    async def _receive_answer(self, *event_types):
+        answer = await self.receive(*event_types)
+        await self._wait_for_peers()
+        return answer
+
+    async def _wait_for_peers(self):
+        """Wait for the messages between the server's nodes, and return whether it has several."""
+        has_peers = self._server is not None and len(self._server.nodes) > 1
+        if has_peers:
+            await self._server.wait_until_idle()
+        return has_peers
+
 
 class SocketFactory:
+    """Connects each client to the next of the server's nodes."""
+
     def __init__(self, server):
         self._server = server
+        self._nodes = itertools.cycle(server.nodes)
         self._websockets = []
 
     async def open(self, org_id, **options):
         """Complete the handshake only. `options` go to `websockets.connect`."""
-        url = f"{self._server.ws_url}?orgId={org_id}"
+        url = f"{next(self._nodes).ws_url}?orgId={org_id}"
         websocket = await connect(url, **{"proxy": None, "max_queue": None, "ping_interval": None, **options})
         self._websockets.append(websocket)
-        return SocketClient(websocket)
+        return SocketClient(websocket, self._server)
 
     async def connect(self, account, org_id, channel_key=None, *, is_binary=False):
         """Return a client that has been sent its pending events, and has joined `channel_key` if given."""
@@ -101,7 +123,7 @@ class SocketFactory:
 
     async def wait_until_idle(self):
         """Wait for the server's background database work."""
-        await self._server.app.state.realtime.tasks.wait_until_idle()
+        await self._server.wait_until_idle()
 
     def close(self):
         for websocket in self._websockets:

@@ -17,9 +17,6 @@ class Clock(Protocol):
     def get_time_ms(self) -> int:
         """Return the milliseconds since the Unix epoch."""
 
-    def get_monotonic_ms(self) -> float:
-        """Return a time for measuring durations, unaffected by changes to the system clock."""
-
     def call_later(self, delay_ms: float, callback: Callable[[], object]) -> Timer: ...
 
 
@@ -29,9 +26,6 @@ class SystemClock:
 
     def get_time_ms(self) -> int:
         return time.time_ns() // 1_000_000
-
-    def get_monotonic_ms(self) -> float:
-        return time.monotonic() * 1000
 
     def call_later(self, delay_ms: float, callback: Callable[[], object]) -> Timer:
         return asyncio.get_running_loop().call_later(delay_ms / 1000, callback)

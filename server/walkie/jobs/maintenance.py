@@ -24,7 +24,3 @@ async def prune_location_fixes(context: AppContext) -> None:
 async def finish_failed_deletions(context: AppContext) -> None:
     async with context.database.begin() as session:
         await account_deletion.finish_failed_deletions(session, context.adapters.file_storage)
-
-
-async def delete_expired_rate_counts(context: AppContext) -> None:
-    context.rate_limiter.delete_expired_counts()

@@ -13,6 +13,10 @@ class TransmissionKind(StrEnum):
     ADMIN_CALL = "adminCall"
 
 
+def generate_transmission_id() -> str:
+    return generate_id("tx")
+
+
 class Transmission(Base):
     __tablename__ = "transmissions"
     __table_args__ = (
@@ -24,7 +28,7 @@ class Transmission(Base):
         ),
     )
 
-    id: Mapped[str] = mapped_column(primary_key=True, default=lambda: generate_id("tx"))
+    id: Mapped[str] = mapped_column(primary_key=True, default=generate_transmission_id)
     org_id: Mapped[str] = mapped_column(ForeignKey("organisations.id", ondelete="CASCADE"), index=True)
     channel_id: Mapped[str | None] = mapped_column(ForeignKey("channels.id", ondelete="CASCADE"))
     direct_id: Mapped[str | None] = mapped_column(ForeignKey("direct_sessions.id", ondelete="SET NULL"))

@@ -19,7 +19,10 @@ logger = structlog.get_logger()
 
 
 class DirectTimeouts:
-    """Keeps one timer for each ringing or silent session, by following `direct.state` events."""
+    """Keeps one timer for each ringing or silent session, by following `direct.state` events.
+
+    Every node does so, which lets a timeout outlive any of them. The session's row lock admits one closure.
+    """
 
     def __init__(self, *, database: Database, clock: Clock, tasks: BackgroundTasks) -> None:
         self._database = database
@@ -28,10 +31,11 @@ class DirectTimeouts:
         self._timers: dict[str, Timer] = {}
 
     async def restore_timers(self) -> None:
-        """Resume the timeouts of the sessions that were open when the server last stopped."""
+        """Start the timeouts of the open sessions that have none, after a start or after lost events."""
         async with self._database.begin() as session:
             for direct_session in await direct_sessions.list_open_sessions(session):
-                self._track_session(DirectSessionResponse.model_validate(direct_session))
+                if direct_session.id not in self._timers:
+                    self._track_session(DirectSessionResponse.model_validate(direct_session))
 
     async def publish(self, event: DomainEvent) -> None:
         if isinstance(event, ClientEvent) and event.event["type"] == "direct.state":

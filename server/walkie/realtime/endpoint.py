@@ -40,10 +40,8 @@ async def serve_socket(websocket: WebSocket) -> None:
         connection = await _authenticate_socket(websocket, writer, context=context, realtime=realtime)
         async with realtime.hub.admit_connection(connection) as entry:
             services = ServiceQueue(connection, context=context, tasks=realtime.tasks)
-            services.queue_pending_events()
-            dispatcher = Dispatcher(
-                connection, entry, clock=context.clock, on_service_event=services.queue_event
-            )
+            realtime.pending_events.queue_connection(connection)
+            dispatcher = Dispatcher(connection, entry, on_service_event=services.queue_event)
             protocol.on_binary_message = dispatcher.handle_binary
             with metrics.OPEN_SOCKETS.track_inprogress():
                 await _receive_messages(websocket, dispatcher)

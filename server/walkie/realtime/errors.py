@@ -29,6 +29,11 @@ class NotDispatchChannelError(DomainError):
     code = "not_dispatch_channel"
 
 
+class TooManyConnectionsError(DomainError):
+    status_code = 429
+    code = "too_many_connections"
+
+
 class InternalError(DomainError):
     status_code = 500
     code = "internal_error"

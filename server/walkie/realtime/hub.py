@@ -7,16 +7,17 @@ from functools import partial
 
 import structlog
 
-from walkie.adapters.clock import Clock
-from walkie.errors import DomainError, InvalidSessionError, NotAMemberError
+from walkie.errors import InvalidSessionError, NotAMemberError
+from walkie.limits import SOCKETS_PER_MEMBER
 from walkie.realtime import subscriptions
 from walkie.realtime.access import OrganisationAccess
 from walkie.realtime.access_loader import AccessLoader
 from walkie.realtime.connection import Connection, send_event
+from walkie.realtime.errors import TooManyConnectionsError
 from walkie.realtime.events import ReleaseReason
-from walkie.realtime.floor_control import StreamObserver
+from walkie.realtime.node import Node
 from walkie.realtime.organisation import LiveOrganisation
-from walkie.realtime.tasks import BackgroundTasks
+from walkie.realtime.peers import ConnectionState
 from walkie.services.events import AccessChanged, ClientEvent, DomainEvent, SessionsRevoked
 from walkie.services.presence import ChannelPresence
 
@@ -34,18 +35,9 @@ class HubEntry:
 
 
 class Hub:
-    def __init__(
-        self,
-        *,
-        clock: Clock,
-        tasks: BackgroundTasks,
-        load_access: Callable[[str], Awaitable[OrganisationAccess]],
-        observer: StreamObserver,
-    ) -> None:
-        self._clock = clock
-        self._tasks = tasks
+    def __init__(self, node: Node, *, load_access: Callable[[str], Awaitable[OrganisationAccess]]) -> None:
+        self.node = node
         self._load_access = load_access
-        self._observer = observer
         self._entries: dict[str, HubEntry] = {}
         # A session can be revoked after a handshake has authenticated it and before it is admitted.
         self._recently_revoked_session_ids: set[str] = set()
@@ -53,20 +45,42 @@ class Hub:
     @asynccontextmanager
     async def admit_connection(self, connection: Connection) -> AsyncIterator[HubEntry]:
         """Keep an authenticated `connection` in its organisation for the duration of the block."""
-        entry = self._entries.get(connection.org_id) or self._create_entry(connection.org_id)
+        entry = self._ensure_entry(connection.org_id)
         entry.socket_count += 1
         try:
             await entry.access_loader.refresh_access()
             if connection.session_id in self._recently_revoked_session_ids:
                 raise InvalidSessionError("session has been revoked")
             entry.organisation.access.require_member(connection.user_id)
+            if entry.organisation.connections.get_connection_count(connection.user_id) >= SOCKETS_PER_MEMBER:
+                raise TooManyConnectionsError(f"a member may have at most {SOCKETS_PER_MEMBER} open sockets")
             entry.organisation.add_connection(connection)
             yield entry
         finally:
             entry.organisation.remove_connection(connection, ReleaseReason.DISCONNECTED)
             entry.socket_count -= 1
-            if entry.socket_count == 0:
-                del self._entries[connection.org_id]
+            self._delete_entry_if_unused(connection.org_id)
+
+    def update_remote_connection(self, node_id: str, state: ConnectionState) -> None:
+        self._ensure_entry(state.org_id).organisation.update_remote_connection(node_id, state)
+        self._delete_entry_if_unused(state.org_id)
+
+    def find_organisation(self, org_id: str) -> LiveOrganisation | None:
+        entry = self._entries.get(org_id)
+        return entry.organisation if entry else None
+
+    def list_organisations(self) -> list[LiveOrganisation]:
+        return [entry.organisation for entry in self._entries.values()]
+
+    def list_connections(self) -> list[Connection]:
+        """Return this node's connections."""
+        return [
+            connection for entry in self._entries.values() for connection in entry.organisation.connections
+        ]
+
+    async def reload_all_access(self) -> None:
+        for org_id in list(self._entries):
+            await self._reload_access(org_id)
 
     async def publish(self, event: DomainEvent) -> None:
         match event:
@@ -93,37 +107,44 @@ class Hub:
             for key, subscribers in organisation.subscribers.items()
         }
 
-    def _create_entry(self, org_id: str) -> HubEntry:
-        organisation = LiveOrganisation(clock=self._clock, observer=self._observer)
-        access_loader = AccessLoader(
-            load_access=partial(self._load_access, org_id), on_load=partial(_apply_access, organisation)
-        )
-        self._entries[org_id] = HubEntry(organisation=organisation, access_loader=access_loader)
+    def _ensure_entry(self, org_id: str) -> HubEntry:
+        if org_id not in self._entries:
+            organisation = LiveOrganisation(org_id, self.node)
+            access_loader = AccessLoader(
+                load_access=partial(self._load_access, org_id), on_load=partial(_apply_access, organisation)
+            )
+            self._entries[org_id] = HubEntry(organisation=organisation, access_loader=access_loader)
         return self._entries[org_id]
 
+    def _delete_entry_if_unused(self, org_id: str) -> None:
+        entry = self._entries[org_id]
+        if entry.socket_count == 0 and not entry.organisation.connections.remote_connections:
+            del self._entries[org_id]
+
     async def _reload_access(self, org_id: str) -> None:
-        if entry := self._entries.get(org_id):
-            entry.access_loader.mark_stale()
-            try:
-                await entry.access_loader.refresh_access()
-            except Exception:
-                logger.exception("access reload failed", org_id=org_id)
-                self._clock.call_later(
-                    ACCESS_RETRY_DELAY_MS, lambda: self._tasks.start_task(self._reload_access(org_id))
-                )
+        entry = self._entries.get(org_id)
+        if entry is None:
+            return
+        entry.access_loader.mark_stale()
+        if entry.socket_count == 0:
+            return
+        try:
+            await entry.access_loader.refresh_access()
+        except Exception:
+            logger.exception("access reload failed", org_id=org_id)
+            self.node.clock.call_later(
+                ACCESS_RETRY_DELAY_MS, lambda: self.node.tasks.start_task(self._reload_access(org_id))
+            )
 
     def _revoke_sessions(self, session_ids: set[str]) -> None:
         self._recently_revoked_session_ids |= session_ids
-        self._clock.call_later(
+        self.node.clock.call_later(
             REVOCATION_MEMORY_MS, partial(self._recently_revoked_session_ids.difference_update, session_ids)
         )
-        for entry in self._entries.values():
-            for connection in [
-                other for other in entry.organisation.connections if other.session_id in session_ids
-            ]:
-                _evict_connection(
-                    entry.organisation, connection, InvalidSessionError("session has been revoked")
-                )
+        for connection in self.list_connections():
+            if connection.session_id in session_ids:
+                organisation = self._entries[connection.org_id].organisation
+                organisation.evict_connection(connection, InvalidSessionError("session has been revoked"))
 
     def _find_recipients(self, event: ClientEvent) -> Iterable[Connection]:
         user_ids = None if event.user_ids is None else set(event.user_ids)
@@ -146,10 +167,5 @@ def _apply_access(organisation: LiveOrganisation, access: OrganisationAccess) ->
         if access.is_member(connection.user_id):
             subscriptions.enforce_access(organisation, connection)
         else:
-            _evict_connection(organisation, connection, NotAMemberError("membership has ended"))
+            organisation.evict_connection(connection, NotAMemberError("membership has ended"))
     organisation.overview.schedule_update()
-
-
-def _evict_connection(organisation: LiveOrganisation, connection: Connection, error: DomainError) -> None:
-    organisation.remove_connection(connection, ReleaseReason.REVOKED)
-    connection.close_socket(error)

@@ -77,7 +77,7 @@ class Overview:
         connections = self._organisation.connections
         selected_keys = {
             connection.user_id: connection.selected_key
-            for connection in connections
+            for connection in connections.list_all_connections()
             if connection.selected_key in channel_keys
         }
         return MemberOverviewEvent(

@@ -19,17 +19,13 @@ from walkie.schemas.base import Schema
 from walkie.schemas.location import LocationAcknowledgement, LocationRequest
 from walkie.schemas.sos import SosRequest
 from walkie.services import (
-    broadcasts,
     channel_moves,
-    direct_sessions,
     memberships,
     sos_alerts,
-    sos_visibility,
 )
 
-# Both kinds of function run in a transaction, and return the events to send back once it has committed.
+# A handler runs in a transaction, and returns the events to send back once it has committed.
 EventHandler = Callable[[AppContext, AsyncSession, Membership, Any], Awaitable[Sequence[Schema]]]
-PendingEventLoader = Callable[[AsyncSession, Membership], Awaitable[Sequence[Schema]]]
 
 logger = structlog.get_logger()
 
@@ -56,13 +52,6 @@ EVENT_HANDLERS: dict[type[Schema], EventHandler] = {
     SosRequest: _create_sos_alert,
 }
 
-# What a member must learn on connecting.
-PENDING_EVENT_LOADERS: tuple[PendingEventLoader, ...] = (
-    direct_sessions.load_pending_events,
-    channel_moves.load_pending_events,
-    broadcasts.load_pending_events,
-)
-
 
 class ServiceQueue:
     """Runs one connection's database work in the background, in order."""
@@ -74,36 +63,21 @@ class ServiceQueue:
         self._lock = asyncio.Lock()
         self._pending_count = 0
 
-    def queue_pending_events(self) -> None:
-        self._queue_operation(self._load_active_alerts)
-        self._queue_operation(_load_pending_events)
-
     def queue_event(self, event: Schema) -> None:
         if self._pending_count >= limits.SOCKET_MAX_PENDING_EVENTS:
             raise RateLimitedError(f"{self._pending_count} earlier events are still pending", retry_after_s=1)
-        if isinstance(event, LocationRequest):
-            self._start_work(self._record_locations(event))
-            return
-        handler = EVENT_HANDLERS[type(event)]
-        self._queue_operation(lambda session, membership: handler(self._context, session, membership, event))
-
-    def _queue_operation(self, operation: PendingEventLoader) -> None:
-        self._start_work(self._run_transaction(operation))
-
-    def _start_work(self, work: Awaitable[Sequence[Schema]]) -> None:
+        work = (
+            self._record_locations(event) if isinstance(event, LocationRequest) else self._run_handler(event)
+        )
         self._pending_count += 1
         self._tasks.start_task(self._send_replies(work))
 
-    async def _run_transaction(self, operation: PendingEventLoader) -> Sequence[Schema]:
+    async def _run_handler(self, event: Schema) -> Sequence[Schema]:
         async with self._lock, self._context.database.begin() as session:
             membership = await memberships.get_active_membership(
                 session, org_id=self._connection.org_id, user_id=self._connection.user_id
             )
-            return await operation(session, membership)
-
-    async def _load_active_alerts(self, session: AsyncSession, membership: Membership) -> Sequence[Schema]:
-        now = self._context.clock.get_time()
-        return await sos_visibility.load_pending_events(session, user_id=membership.user_id, now=now)
+            return await EVENT_HANDLERS[type(event)](self._context, session, membership, event)
 
     async def _record_locations(self, event: LocationRequest) -> Sequence[Schema]:
         """Fixes need no transaction here: the writer checks the memberships of a batch in one query."""
@@ -125,9 +99,3 @@ class ServiceQueue:
         if connection.is_open:
             for reply in replies:
                 connection.send_event(reply)
-
-
-async def _load_pending_events(session: AsyncSession, membership: Membership) -> Sequence[Schema]:
-    return [
-        event for load_events in PENDING_EVENT_LOADERS for event in await load_events(session, membership)
-    ]

@@ -1,5 +1,5 @@
 import asyncio
-from collections.abc import Coroutine
+from collections.abc import Awaitable, Callable, Coroutine
 from typing import Any
 
 import structlog
@@ -26,3 +26,27 @@ class BackgroundTasks:
         self._tasks.discard(task)
         if not task.cancelled() and (error := task.exception()):
             logger.error("background task failed", exc_info=error)
+
+
+class CoalescingTask:
+    """Runs `work` in the background, one run at a time. Requests made during a run share the next one."""
+
+    def __init__(self, work: Callable[[], Awaitable[None]], tasks: BackgroundTasks) -> None:
+        self._work = work
+        self._tasks = tasks
+        self._is_requested = False
+        self._is_running = False
+
+    def request_run(self) -> None:
+        self._is_requested = True
+        if not self._is_running:
+            self._is_running = True
+            self._tasks.start_task(self._run_work())
+
+    async def _run_work(self) -> None:
+        try:
+            while self._is_requested:
+                self._is_requested = False
+                await self._work()
+        finally:
+            self._is_running = False

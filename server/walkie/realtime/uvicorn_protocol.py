@@ -1,4 +1,4 @@
-"""Uvicorn's WebSocket protocol with the two shortcuts that the audio path needs.
+"""Uvicorn's WebSocket protocol with the audio path's shortcuts, and with bounds on a peer's memory.
 
 This is the only module that relies on Uvicorn's internals, and the reason for its pinned version.
 """
@@ -9,6 +9,9 @@ from typing import Any
 from uvicorn.protocols.websockets.websockets_sansio_impl import WebSocketsSansIOProtocol
 from websockets.frames import Frame
 from websockets.http11 import Request
+
+from walkie.limits import WEBSOCKET_MESSAGE_MAX_FRAGMENTS
+from walkie.realtime.frame_writer import MAX_BUFFERED_CONTROL_BYTES
 
 _SCOPE_EXTENSION = "walkie.relay"
 
@@ -32,6 +35,30 @@ class RelayProtocol(WebSocketsSansIOProtocol):
             self.on_binary_message(bytes(event.data))
         else:
             super().handle_bytes(event)
+
+    def handle_cont(self, event: Frame) -> None:
+        # Empty fragments never reach the limit on a message's size.
+        if len(self.frames) >= WEBSOCKET_MESSAGE_MAX_FRAGMENTS:
+            self.transport.abort()
+        else:
+            super().handle_cont(event)
+
+    def handle_ping(self) -> None:
+        # Pongs would otherwise pile up for a peer that never reads.
+        if self.transport.get_write_buffer_size() > MAX_BUFFERED_CONTROL_BYTES:
+            self.transport.abort()
+        else:
+            super().handle_ping()
+
+    def keepalive_timeout(self) -> None:
+        super().keepalive_timeout()
+        # Uvicorn's close waits for the write buffer to drain, which would keep a stalled peer online forever.
+        self.transport.abort()
+
+    async def run_asgi(self) -> None:
+        await super().run_asgi()
+        if not self.disconnected:
+            self.loop.call_later(self.close_timeout, self.transport.abort)
 
 
 def get_relay_protocol(scope: Mapping[str, Any]) -> RelayProtocol:

@@ -38,12 +38,12 @@ async def send_sign_in_code(
     session: AsyncSession, context: AppContext, *, email: str, language: str, client_address: str
 ) -> None:
     """Replace any earlier code for `email`. Reads no account, so nothing reveals whether one exists."""
-    context.rate_limiter.count_request(limits.SIGN_IN_CODES_PER_ADDRESS, client_address)
+    await context.rate_limiter.count_request(limits.SIGN_IN_CODES_PER_ADDRESS, client_address)
     requester_key = _get_requester_key(email, client_address)
-    context.rate_limiter.count_request(limits.SIGN_IN_CODES_PER_REQUESTER, requester_key)
-    context.rate_limiter.count_request(limits.DAILY_SIGN_IN_CODES_PER_REQUESTER, requester_key)
+    await context.rate_limiter.count_request(limits.SIGN_IN_CODES_PER_REQUESTER, requester_key)
+    await context.rate_limiter.count_request(limits.DAILY_SIGN_IN_CODES_PER_REQUESTER, requester_key)
     # Counted last, so that a requester's refused requests use up nothing of the owner's.
-    context.rate_limiter.count_request(limits.DAILY_SIGN_IN_CODES_PER_EMAIL, email)
+    await context.rate_limiter.count_request(limits.DAILY_SIGN_IN_CODES_PER_EMAIL, email)
     code = str(secrets.randbelow(10**limits.SIGN_IN_CODE_LENGTH)).zfill(limits.SIGN_IN_CODE_LENGTH)
     columns = {
         "code_hash": await asyncio.to_thread(CODE_HASHER.hash, code),
@@ -76,7 +76,7 @@ async def verify_sign_in_code(
     if len(code) != limits.SIGN_IN_CODE_LENGTH or not code.isdecimal():
         raise InvalidFieldError("code", f"must be {limits.SIGN_IN_CODE_LENGTH} digits")
     requester_key = _get_requester_key(email, client_address)
-    context.rate_limiter.count_request(limits.DAILY_CODE_ATTEMPTS_PER_REQUESTER, requester_key)
+    await context.rate_limiter.count_request(limits.DAILY_CODE_ATTEMPTS_PER_REQUESTER, requester_key)
 
     # The attempt commits before the comparison, so that failed and concurrent attempts all count.
     async with context.database.begin() as session:

@@ -59,9 +59,9 @@ async def create_invite(
         )
     response = describe_invite(invite, context.settings)
     if request.email is not None:
-        context.rate_limiter.count_request(limits.INVITE_MAILS_PER_USER, user_id)
-        context.rate_limiter.count_request(limits.INVITE_MAILS_PER_ADDRESS, client_address)
-        context.rate_limiter.count_request(limits.INVITE_MAILS_PER_RECIPIENT, request.email)
+        await context.rate_limiter.count_request(limits.INVITE_MAILS_PER_USER, user_id)
+        await context.rate_limiter.count_request(limits.INVITE_MAILS_PER_ADDRESS, client_address)
+        await context.rate_limiter.count_request(limits.INVITE_MAILS_PER_RECIPIENT, request.email)
         _queue_invite_mail(session, context, sender=membership, recipient=request.email, invite=response)
     queue_resource_change(session, "invites", org_id=request.org_id)
     return response
@@ -126,8 +126,8 @@ async def _check_redemption(
     session: AsyncSession, context: AppContext, user_id: str, code: str, client_address: str
 ) -> tuple[Invite, Membership | None]:
     """Return the locked invite, with the user's membership if it is already active."""
-    context.rate_limiter.count_request(limits.INVITE_ATTEMPTS_PER_USER, user_id)
-    context.rate_limiter.count_request(limits.INVITE_ATTEMPTS_PER_ADDRESS, client_address)
+    await context.rate_limiter.count_request(limits.INVITE_ATTEMPTS_PER_USER, user_id)
+    await context.rate_limiter.count_request(limits.INVITE_ATTEMPTS_PER_ADDRESS, client_address)
     invite = await _lock_invite(session, code)
     membership = await session.get(Membership, (invite.org_id, user_id))
     if invite.expires_at <= context.clock.get_time():

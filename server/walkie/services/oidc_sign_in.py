@@ -43,7 +43,7 @@ async def start_authorization(
     client = _get_client(context, provider_id)
     if redirect_uri not in _list_redirect_uris(context.settings):
         raise InvalidFieldError("redirectUri", f"is not an allowed redirect target, got {redirect_uri!r}")
-    context.rate_limiter.count_request(limits.SIGN_IN_ATTEMPTS_PER_ADDRESS, client_address)
+    await context.rate_limiter.count_request(limits.SIGN_IN_ATTEMPTS_PER_ADDRESS, client_address)
     authorization = await client.create_authorization(callback_url=_get_callback_url(context, provider_id))
     async with context.database.begin() as session:
         session.add(

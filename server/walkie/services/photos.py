@@ -21,7 +21,7 @@ def get_photo_key(user_id: str) -> str:
 
 
 async def replace_photo(session: AsyncSession, context: AppContext, *, user: User, content: bytes) -> None:
-    context.rate_limiter.count_request(limits.PHOTO_UPLOADS_PER_USER, user.id)
+    await context.rate_limiter.count_request(limits.PHOTO_UPLOADS_PER_USER, user.id)
     photo = await asyncio.get_running_loop().run_in_executor(
         IMAGE_EXECUTOR, images.create_profile_photo, content
     )

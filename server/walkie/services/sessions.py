@@ -1,10 +1,11 @@
 """A session token is a JWT that names a stored row, so deleting the row revokes the token."""
 
+from collections.abc import Set
 from datetime import datetime
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import ColumnElement, delete, update
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, delete, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from walkie import limits
@@ -56,6 +57,11 @@ async def authenticate_token(
     if user_session is None:
         raise InvalidSessionError("session has been revoked")
     return user_session
+
+
+async def find_revoked_ids(session: AsyncSession, *, session_ids: Set[str]) -> tuple[str, ...]:
+    is_listed = UserSession.id == any_(literal(list(session_ids), ARRAY(Text)))
+    return tuple(session_ids - set(await session.scalars(select(UserSession.id).where(is_listed))))
 
 
 async def revoke_session(session: AsyncSession, *, session_id: str) -> None:

@@ -35,7 +35,7 @@ async def _verify_credentials(
 ) -> VerifiedIdentity:
     if provider_id in context.adapters.sign_in_providers:
         return await context.adapters.sign_in_providers[provider_id].verify_credentials(credentials)
-    context.rate_limiter.count_request(limits.SIGN_IN_ATTEMPTS_PER_ADDRESS, client_address)
+    await context.rate_limiter.count_request(limits.SIGN_IN_ATTEMPTS_PER_ADDRESS, client_address)
     if provider_id in context.adapters.oidc_clients:
         return await oidc_sign_in.redeem_exchange_code(
             context, provider_id=provider_id, credentials=credentials

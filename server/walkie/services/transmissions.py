@@ -13,6 +13,7 @@ from walkie.models import Channel, Transmission, TransmissionKind, User
 async def record_transmission(
     session: AsyncSession,
     *,
+    transmission_id: str | None = None,
     org_id: str,
     channel_id: str | None,
     direct_id: str | None = None,
@@ -23,6 +24,7 @@ async def record_transmission(
 ) -> Transmission:
     """Log a transmission, anonymously if the speaker's account was deleted while it ran."""
     transmission = Transmission(
+        id=transmission_id,
         org_id=org_id,
         channel_id=channel_id,
         direct_id=direct_id,

@@ -1,0 +1,56 @@
+"""Two nodes on one database and one Redis, in the test's event loop so that they share its clock."""
+
+import asyncio
+
+from tests.support.server import RunningServer
+from walkie.services.events import ClientEvent
+
+BARRIER = ClientEvent({"type": "barrier"}, org_id="org_of_nobody")
+BARRIER_TIMEOUT_S = 30
+
+
+class BarrierProbe:
+    def __init__(self):
+        self.arrival = asyncio.Event()
+
+    async def publish(self, event):
+        if event == BARRIER:
+            self.arrival.set()
+
+
+class RunningCluster(RunningServer):
+    """The node that answers HTTP requests, with a second node in `peer`."""
+
+    def __init__(self, settings, adapters):
+        super().__init__(settings, adapters)
+        self.peer = RunningServer(settings, adapters)
+        self.nodes = [self.peer, self]
+        self._barrier_lock = asyncio.Lock()
+
+    async def start(self):
+        await super().start()
+        await self.peer.start()
+
+    async def stop(self):
+        await asyncio.gather(super().stop(), self.peer.stop())
+
+    async def close(self):
+        await super().close()
+        await self.peer.release_resources()
+
+    async def wait_until_idle(self):
+        async with self._barrier_lock, asyncio.timeout(BARRIER_TIMEOUT_S):
+            # A message can start work whose result is another message.
+            for sender, receiver in [(self, self.peer), (self.peer, self)] * 2:
+                await RunningServer.wait_until_idle(sender)
+                await self._pass_barrier(sender, receiver)
+
+    async def _pass_barrier(self, sender, receiver):
+        """Return once `receiver` has handled all that `sender` has sent, and has finished the work."""
+        probe = BarrierProbe()
+        publishers = receiver.app.state.realtime.replication.publishers
+        publishers.append(probe)
+        await sender.app.state.realtime.replication.publish(BARRIER)
+        await probe.arrival.wait()
+        publishers.remove(probe)
+        await RunningServer.wait_until_idle(receiver)
