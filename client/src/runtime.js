@@ -37,7 +37,7 @@ export function createRuntime(adapters) {
     queueRevocation: startRevocationQueue({ api, adapters }),
     clearUserData: () => {
       store.dispatch(sessionEnded());
-      return clearCache();
+      return Promise.allSettled([clearCache(), adapters.sharing.deleteSavedFiles()]);
     },
   });
   const ready = Promise.all([rehydrated, restoreCache()]).then(session.restore);

@@ -1,7 +1,9 @@
 import * as Clipboard from 'expo-clipboard';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
+
+const getExportDirectory = () => new Directory(Paths.cache, 'exports');
 
 /** Hands text and files to other apps. */
 export function createSharing() {
@@ -10,10 +12,15 @@ export function createSharing() {
     canShareText: () => true,
     shareText: (message) => Share.share({ message }),
     async saveJsonFile(fileName, json) {
-      const file = new File(Paths.cache, fileName);
-      file.create({ overwrite: true });
+      const file = new File(getExportDirectory(), fileName);
+      file.create({ overwrite: true, intermediates: true });
       file.write(json);
       await Sharing.shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+    },
+    /** The receiving app may still read a file after the share sheet closes, so it stays until this call. */
+    async deleteSavedFiles() {
+      const directory = getExportDirectory();
+      if (directory.exists) directory.delete();
     },
   };
 }

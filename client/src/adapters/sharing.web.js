@@ -17,5 +17,7 @@ export function createSharing() {
       link.click();
       URL.revokeObjectURL(link.href);
     },
+    /** A download leaves no copy in the app. */
+    async deleteSavedFiles() {},
   };
 }

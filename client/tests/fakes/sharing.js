@@ -4,5 +4,6 @@ export function createFakeSharing() {
     canShareText: () => true,
     shareText: jest.fn(async () => {}),
     saveJsonFile: jest.fn(async () => {}),
+    deleteSavedFiles: jest.fn(async () => {}),
   };
 }

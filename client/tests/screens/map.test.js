@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { TILE_TIMEOUT_MS } from '~/hooks/use-map-tiles';
 
@@ -64,6 +65,22 @@ test("a marker opens the member's battery and trail, and Center moves the camera
   expect(screen.getByText('78%')).toBeVisible();
   expect(screen.getByTestId('map-trail').props.positions).toHaveLength(2);
   expect(adapters.map.cameras.at(-1)).toMatchObject({ lng: expect.closeTo(13.71, 4), zoom: 16 });
+});
+
+describe('on a short screen', () => {
+  const originalWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...originalWindow, width: 320, height: 568 } }));
+  afterAll(() => Dimensions.set({ window: originalWindow }));
+
+  test("the member's details stay collapsed until asked for", async () => {
+    await renderMap({ url: '/map?userId=u_luis' });
+    const detailsButton = await screen.findByRole('button', { name: 'Show details' });
+    expect(screen.queryByText('78%')).toBeNull();
+
+    fireEvent.press(detailsButton);
+
+    expect(screen.getByText('78%')).toBeVisible();
+  });
 });
 
 test("a member is not offered another member's trail", async () => {

@@ -79,6 +79,14 @@ test('a 401 for an earlier token leaves the current session alone', async () => 
   expect(runtime.session.getSnapshot().status).toBe('signedIn');
 });
 
+test('a sign-out deletes the exported data from the device', async () => {
+  const { runtime, adapters } = await createTestRuntime();
+
+  await runtime.session.signOut();
+
+  expect(adapters.sharing.deleteSavedFiles).toHaveBeenCalledTimes(1);
+});
+
 test('signs out without a connection', async () => {
   const { runtime, http } = await createTestRuntime({ routes: { 'POST /auth/sign-out': dropConnection } });
 
