@@ -16,7 +16,9 @@ const NATIVE_METHODS = {
 const core = require('expo-modules-core');
 jest
   .spyOn(core, 'requireNativeModule')
-  .mockImplementation((name) => Object.assign(new core.NativeModule(), NATIVE_METHODS[name]));
+  .mockImplementation((name) =>
+    name === 'ExpoGo' ? null : Object.assign(new core.NativeModule(), NATIVE_METHODS[name]),
+  );
 const { createPush } = require('~/adapters/push');
 
 function setLaunchContent(content) {
