@@ -26,7 +26,7 @@ test('sending', async ({ api, openApp, captureScreen, consoleErrors }) => {
   consoleErrors.allow(/ERR_INTERNET_DISCONNECTED|ERR_FAILED|status of 403/);
   const { maya, sam, talkPath } = await createTeam(api);
   const page = await openApp({ user: sam, path: talkPath, ...LOCATED });
-  await expect(page.getByText('Channel clear')).toBeVisible();
+  await expect(page.getByTestId('talk-status').getByText('Channel clear')).toBeVisible();
   await captureScreen(page, 'button');
 
   await page.context().setOffline(true);
@@ -86,7 +86,8 @@ test('receiving', async ({ api, openApp, captureScreen }) => {
   const page = await openApp({ user: maya, path: '/sos-history', ...LOCATED });
   await expect(page.getByText('No past alerts')).toBeVisible();
   await captureScreen(page, 'history-empty', ['light']);
-  await getButton(page, 'Back').click();
+  await page.goto('/admin');
+  await expect(page.getByText('SOS inbox · none open')).toBeVisible();
 
   const alert = await postAlert(sam, { channelKey, note: NOTE, ...getPosition(2400, 0), accuracyM: 9 });
   await expect(page.getByText('Sam Reyes needs help')).toBeVisible();

@@ -44,7 +44,7 @@ test('acceptance check 9: an offline SOS survives a restart and reaches the supe
     geolocation,
   });
   const context = firstPage.context();
-  await expect(firstPage.getByText('Channel clear')).toBeVisible();
+  await expect(firstPage.getByTestId('talk-status').getByText('Channel clear')).toBeVisible();
   await context.setOffline(true);
 
   await holdSosButton(firstPage, 'SOS queued');

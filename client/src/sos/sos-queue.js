@@ -114,6 +114,7 @@ export function startSosQueue(runtime) {
     sendAlert,
     /** Starts reading the position, so that it is known by the end of the hold. Sends nothing. */
     preparePosition: position.readPosition,
+    reportPosition: position.reportPosition,
     cancelAlert: (id) => changeEntry(id, { isCancelPending: true }),
     setNote: (id, note) => changeEntry(id, { pendingNote: note }),
     retryAlert(id) {

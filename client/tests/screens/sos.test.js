@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { dropConnection, refuse } from '../fakes/http';
-import { buildLocation } from '../fakes/location';
+import { buildLocation, createFakeLocation } from '../fakes/location';
 import { buildOrganisation, CHANNEL_ID } from '../helpers/fixtures';
 import { pressButton, typeInto } from '../helpers/interactions';
 import { renderApp } from '../helpers/render-app';
@@ -125,6 +125,16 @@ describe('sending', () => {
     await pressButton('Send note');
 
     expect(http.getRequests(`PATCH ${ALERT_ROUTE}`).map(({ body }) => body.note)).toEqual(['Leg hurts']);
+  });
+
+  test('a sender who never allowed location can add their position from the banner', async () => {
+    const location = createFakeLocation({ access: 'undetermined' });
+    const { adapters, http } = await renderSender({ adapters: { location } });
+    location.lastKnownLocation = buildLocation(adapters.clock.now());
+
+    await pressButton('Allow location');
+
+    expect(http.getRequests(`PATCH ${ALERT_ROUTE}`).map(({ body }) => body.lat)).toEqual([45.27]);
   });
 
   test('a refusal gives its reason and offers the dialler', async () => {

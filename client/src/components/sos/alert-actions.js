@@ -19,6 +19,7 @@ export function AlertActions({ alert }) {
       {actions.acknowledge ? <Button {...actions.acknowledge} style={{ minHeight: 56 }} /> : null}
       {actions.hasSosAudio ? <SosAudioButton alert={alert} /> : null}
       {actions.switchOrganisation ? <Button {...actions.switchOrganisation} /> : null}
+      {actions.resolve ? <Button {...actions.resolve} /> : null}
       <View className="flex-row flex-wrap gap-2">
         {actions.call ? (
           <Button {...actions.call} className="grow" style={{ paddingHorizontal: 12 }} />
@@ -27,7 +28,6 @@ export function AlertActions({ alert }) {
           <Button {...actions.showOnMap} className="grow" style={{ paddingHorizontal: 12 }} />
         ) : null}
       </View>
-      {actions.resolve ? <Button {...actions.resolve} /> : null}
       {actions.canRespond ? null : (
         <Button variant="secondary" label={t('ui.close')} onPress={() => receiver.hideAlert(alert.id)} />
       )}

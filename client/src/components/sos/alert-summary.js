@@ -13,12 +13,10 @@ import {
   joinDetails,
 } from '~/components/sos/alert-text';
 import { Text } from '~/components/text';
-import { useAlertFix } from '~/hooks/use-alert-fix';
+import { useAlertPositions } from '~/hooks/use-alert-positions';
 import { useLocationFormat } from '~/hooks/use-location-format';
 import { useNow } from '~/hooks/use-now';
-import { useOwnPosition } from '~/hooks/use-own-position';
 import { useSettings } from '~/hooks/use-settings';
-import { getDistanceM } from '~/utils/geo';
 
 const SHORT_WINDOW_HEIGHT = 700;
 
@@ -29,8 +27,7 @@ export function AlertSummary({ alert }) {
   const { formatDistance } = useLocationFormat();
   const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const nowMs = useNow(1000);
-  const fix = useAlertFix(alert);
-  const ownPosition = useOwnPosition([]);
+  const { fix, distanceM } = useAlertPositions(alert, nowMs);
   const acknowledgement = formatAcknowledgement(alert, t, i18n.language);
   const avatarSize = isShort ? 56 : 96;
   const getHaloStyle = (ratio) => ({ width: avatarSize * ratio, height: avatarSize * ratio });
@@ -62,9 +59,7 @@ export function AlertSummary({ alert }) {
             alert.sender.callsign,
             alert.orgId !== selectedOrgId && alert.organisationName,
             alert.channelName,
-            fix &&
-              ownPosition &&
-              t('sos.alert.distance', { distance: formatDistance(getDistanceM(ownPosition, fix)) }),
+            distanceM !== null && t('sos.alert.distance', { distance: formatDistance(distanceM) }),
           )}
         </Text>
       </View>

@@ -21,7 +21,7 @@ export function formatAlertAge(alert, nowMs, t) {
   const createdAtMs = getAlertTimeMs(alert, 'createdAt');
   const ageMs = nowMs - createdAtMs;
   return ageMs >= 1000 && ageMs < MINUTE_MS
-    ? t('map.age.secondsAgo', { value: Math.floor(ageMs / 1000) })
+    ? t('sos.alert.secondsAgo', { count: Math.floor(ageMs / 1000) })
     : formatRelativeTime(createdAtMs, nowMs, t);
 }
 

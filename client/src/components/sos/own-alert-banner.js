@@ -7,6 +7,7 @@ import { StatusStrip } from '~/components/sos/status-strip';
 import { StripAction } from '~/components/sos/strip-action';
 import { useRuntime } from '~/contexts/runtime-context';
 import { useEmergencyCall } from '~/hooks/use-emergency-call';
+import { useLocationSharing } from '~/hooks/use-location-sharing';
 import { useNow } from '~/hooks/use-now';
 import { getEntryStatus, isEntryFinished, isEntryUnsent } from '~/sos/entry-status';
 import { getEntryText } from '~/sos/entry-text';
@@ -38,7 +39,9 @@ function getCancelLabel(entry, nowMs, t) {
  */
 export function OwnAlertBanner({ entry }) {
   const { t } = useTranslation();
-  const { queue } = useRuntime().sos;
+  const { sos, locationSharing } = useRuntime();
+  const { queue } = sos;
+  const { access } = useLocationSharing();
   const emergencyCall = useEmergencyCall();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const cancelLabel = getCancelLabel(entry, useNow(COUNTDOWN_INTERVAL_MS), t);
@@ -57,6 +60,13 @@ export function OwnAlertBanner({ entry }) {
       key: 'call',
       ...emergencyCall,
     },
+    access === 'undetermined' &&
+      entry.isFromThisDevice &&
+      !isEntryFinished(entry) && {
+        key: 'location',
+        label: t('sos.emergency.allowLocation'),
+        onPress: () => locationSharing.requestAccess().then(queue.reportPosition),
+      },
     status === 'refused' && { key: 'retry', label: t('ui.retry'), onPress: () => queue.retryAlert(entry.id) },
     isEntryFinished(entry) && {
       key: 'dismiss',
