@@ -8,7 +8,7 @@ const CLIENT_LAYERS = [
   ['src/components'],
   ['src/hooks', 'src/contexts'],
   ['src/api', 'src/realtime', 'src/audio', 'src/redux'],
-  ['src/config', 'src/constants', 'src/utils'],
+  ['src/constants', 'src/utils'],
 ].map((layer) => layer.map((directory) => `./client/${directory}`));
 
 /** The query hooks in `src/api` read their dependencies from these modules of the layer above. */

@@ -16,7 +16,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'specs', testDir: 'specs' },
-    { name: 'build', testDir: 'build' },
+    { name: 'system', testDir: 'system', timeout: 240_000 },
     { name: 'scenes', testDir: 'scenes', testMatch: '*.scenes.js', timeout: 240_000 },
   ],
 });

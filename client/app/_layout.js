@@ -7,6 +7,8 @@ import { ToastHost } from '~/components/toast-host';
 import { ThemeProvider } from '~/contexts/theme-context';
 import { useSession } from '~/hooks/use-session';
 
+export { CrashScreen as ErrorBoundary } from '~/components/crash-screen';
+
 export default function RootLayout() {
   const { status } = useSession();
   const theme = useSelector((state) => state.settings.theme);

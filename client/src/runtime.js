@@ -10,19 +10,19 @@ import { createNavigation } from '~/navigation/navigation';
 import { startNotificationRouting } from '~/navigation/notification-routing';
 import { startRadio } from '~/realtime/start-radio';
 import { sessionEnded } from '~/redux/actions';
-import { getServerUrl as getServerUrlSetting } from '~/redux/settings-slice';
 import { createStore } from '~/redux/store';
 import { startSessionRenewal } from '~/session/renewal';
 import { startRevocationQueue } from '~/session/revocation-queue';
 import { createSession } from '~/session/session';
 import { startSos } from '~/sos';
+import { selectServerUrl } from '~/utils/server-url';
 
 /** Builds and starts everything that works without a mounted screen. */
 export function createRuntime(adapters) {
   const { store, persistor, rehydrated } = createStore(adapters.storage);
   const { queryClient, restoreCache, clearCache } = createQueryCache(adapters);
   const i18n = createI18n({ store, locale: adapters.locale });
-  const getServerUrl = () => getServerUrlSetting(store.getState());
+  const getServerUrl = () => selectServerUrl(store.getState().settings.serverUrl, adapters.serverPolicy);
 
   const api = createApi({
     http: adapters.http,

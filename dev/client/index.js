@@ -11,6 +11,10 @@ import { createGridMap } from './src/grid-map';
 
 const adapters = createAdapters();
 const map = adapters.map.isConfigured ? adapters.map : createGridMap();
-const runtime = createRuntime({ ...adapters, map, ExtraSignInOptions: TestLogins });
+const serverPolicy = {
+  defaultUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000',
+  isCleartextAllowed: true,
+};
+const runtime = createRuntime({ ...adapters, map, serverPolicy, ExtraSignInOptions: TestLogins });
 
 registerRootComponent(() => <App runtime={runtime} />);

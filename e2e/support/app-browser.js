@@ -10,9 +10,16 @@ export const PUBLIC_API_URL = 'http://localhost:8000';
  * the development addresses to this run's ports: one export serves runs that overlap. No other host resolves.
  */
 export function getLaunchOptions({ webPort, apiPort }) {
+  return getMappedLaunchOptions({
+    [new URL(APP_URL).host]: webPort,
+    [new URL(PUBLIC_API_URL).host]: apiPort,
+  });
+}
+
+/** Returns launch options under which only the keys of `portByHost` resolve, each to its loopback port. */
+export function getMappedLaunchOptions(portByHost) {
   const resolverRules = [
-    `MAP ${new URL(APP_URL).host} 127.0.0.1:${webPort}`,
-    `MAP ${new URL(PUBLIC_API_URL).host} 127.0.0.1:${apiPort}`,
+    ...Object.entries(portByHost).map(([host, port]) => `MAP ${host} 127.0.0.1:${port}`),
     'MAP * ~NOTFOUND',
     'EXCLUDE 127.0.0.1',
   ];

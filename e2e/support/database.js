@@ -8,14 +8,27 @@ function getDatabaseUrl(databaseName) {
   return url.href;
 }
 
-async function executeMaintenanceStatement(statement) {
-  const client = new pg.Client({ connectionString: getDatabaseUrl('postgres') });
+async function executeStatement(databaseUrl, statement) {
+  const client = new pg.Client({ connectionString: databaseUrl });
   await client.connect();
   try {
-    await client.query(statement);
+    return (await client.query(statement)).rows;
   } finally {
     await client.end();
   }
+}
+
+const executeMaintenanceStatement = (statement) => executeStatement(getDatabaseUrl('postgres'), statement);
+
+/** Resolves to the rows of every table, as sorted text, by table name. */
+export async function readAllRows(databaseUrl) {
+  const tables = await executeStatement(databaseUrl, "SELECT * FROM pg_tables WHERE schemaname = 'public'");
+  const rowsByTable = {};
+  for (const { tablename } of tables) {
+    const statement = `SELECT entry::text FROM ${pg.escapeIdentifier(tablename)} entry ORDER BY 1`;
+    rowsByTable[tablename] = await executeStatement(databaseUrl, statement);
+  }
+  return rowsByTable;
 }
 
 /** Creates an empty, randomly named database on the server that `DATABASE_URL` names. */

@@ -11,11 +11,15 @@ import { createDatabase } from './database.js';
 import { connectSocketClient } from './socket-client.js';
 import { startWebServer } from './web-server.js';
 
-const WORKER_SCOPE = { scope: 'worker', timeout: 120_000 };
+export const WORKER_SCOPE = { scope: 'worker', timeout: 120_000 };
 
-async function provideService(service, use) {
-  await use(service);
-  await service.stop();
+/** Calls `use` with `service`, and stops the service afterwards. */
+export async function provideService(service, use) {
+  try {
+    await use(service);
+  } finally {
+    await service.stop();
+  }
 }
 
 const serviceFixtures = {

@@ -1,4 +1,5 @@
 import asyncio
+import gc
 import signal
 import sys
 from types import FrameType
@@ -53,6 +54,8 @@ class GracefulServer(uvicorn.Server):
 def run_server(app: FastAPI, settings: Settings) -> None:
     config = create_server_config(app, settings)
     lock = ProcessLock(settings.database_url, is_shared=settings.redis_url is not None)
+    # A full garbage collection would otherwise traverse every module, and stop audio for 100 ms.
+    gc.freeze()
     try:
         with asyncio.Runner(loop_factory=config.get_loop_factory()) as runner:
             runner.run(_serve_with_lock(GracefulServer(config), lock))

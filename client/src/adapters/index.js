@@ -7,6 +7,7 @@ import { createAudioSession } from './audio-session';
 import { createBle } from './ble';
 import { createClock } from './clock';
 import { createCodec } from './codec';
+import { createCrashReporter } from './crash-reporter';
 import { createDeepLinks } from './deep-links';
 import { createDialler } from './dialler';
 import { createHaptics } from './haptics';
@@ -21,6 +22,7 @@ import { createNotifications } from './notifications';
 import { createPhotoPicker } from './photo-picker';
 import { createPlayback } from './playback';
 import { createPush } from './push';
+import { createServerPolicy } from './server-policy';
 import { createSharing } from './sharing';
 import { createSignInBrowser } from './sign-in-browser';
 import { createSocketFactory } from './socket';
@@ -30,6 +32,8 @@ import { createTokenStorage } from './token-storage';
 /** Builds the device's real adapters. Only entry points call this. */
 export function createAdapters() {
   return {
+    // First, so that it reports a failure of any other adapter.
+    crashReporter: createCrashReporter(),
     appState: createAppState(),
     audioRoute: createAudioRoute(),
     audioSession: createAudioSession(),
@@ -51,6 +55,7 @@ export function createAdapters() {
     photoPicker: createPhotoPicker(),
     playback: createPlayback(),
     push: createPush(),
+    serverPolicy: createServerPolicy(),
     sharing: createSharing(),
     signInBrowser: createSignInBrowser(),
     socket: createSocketFactory(),

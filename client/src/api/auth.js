@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useSelector } from 'react-redux';
 
 import { useRuntime } from '~/contexts/runtime-context';
-import { getServerUrl, updateSettings } from '~/redux/settings-slice';
+import { updateSettings } from '~/redux/settings-slice';
 import { completeProviderSignIn, startProviderSignIn } from '~/session/provider-sign-in';
 
 import { ApiError } from './api-error';
@@ -10,13 +10,19 @@ import { useApiMutation } from './mutations';
 
 /** @typedef {import('./generated/schema').components['schemas']['ProviderResponse']} Provider */
 
+/** Returns the API's base URL, or null until the user has entered one. */
+export function useServerUrl() {
+  return useSelector(useRuntime().getServerUrl);
+}
+
 /** @returns {import('@tanstack/react-query').UseQueryResult<Provider[]>} */
 export function useSignInProviders() {
   const { api } = useRuntime();
-  const serverUrl = useSelector(getServerUrl);
+  const serverUrl = useServerUrl();
   return useQuery({
     queryKey: ['providers', serverUrl],
     queryFn: async () => (await api.get('/auth/providers')).data.items,
+    enabled: serverUrl !== null,
     // A wrong server address is the likeliest cause, so the screen says so early.
     retry: 1,
   });

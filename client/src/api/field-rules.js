@@ -1,7 +1,7 @@
 import Joi from 'joi';
 
 import { extractInviteCode, normaliseCode, normaliseName } from '~/utils/normalise-text';
-import { isSecureServerUrl, parseServerUrl } from '~/utils/server-url';
+import { isServerUrlAllowed, parseServerUrl } from '~/utils/server-url';
 
 import constraints from './generated/constraints.json';
 
@@ -96,9 +96,9 @@ export function createIntegerRule(t, { minimum, maximum }) {
 }
 
 /** The address of a server. */
-export function createServerUrlRule(t) {
+export function createServerUrlRule(t, serverPolicy) {
   return createRule(parseServerUrl, (serverUrl) => {
     if (serverUrl === null) return t('validation.serverUrlInvalid');
-    return isSecureServerUrl(serverUrl) ? null : t('validation.serverUrlInsecure');
+    return isServerUrlAllowed(serverUrl, serverPolicy) ? null : t('validation.serverUrlInsecure');
   });
 }

@@ -50,7 +50,9 @@ export function startAudioRoute({ adapters, store, radio, i18n }) {
 
   function updateRoute() {
     // A headset can disappear between the two calls. Its own change event then corrects the route.
-    enqueueTask(applyRoute).catch((error) => console.warn(`Applying route ${snapshot.route} failed:`, error));
+    enqueueTask(applyRoute).catch((error) =>
+      adapters.crashReporter.reportError('Applying the audio route', error),
+    );
   }
 
   function followSetting() {

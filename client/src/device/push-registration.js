@@ -22,7 +22,9 @@ export function startPushRegistration({ adapters, api, session, radio }) {
 
   function scheduleRegistration() {
     // The next connection tries again.
-    enqueueTask(registerDevice).catch((error) => console.warn('Registering for push failed:', error));
+    enqueueTask(registerDevice).catch((error) =>
+      adapters.crashReporter.reportError('Registering for push', error),
+    );
   }
 
   session.subscribe(scheduleRegistration);

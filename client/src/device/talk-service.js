@@ -67,7 +67,7 @@ export function startTalkService(runtime) {
       isUpdateQueued = false;
       return applyState();
       // The next change, at the latest the return to the foreground, tries again.
-    }).catch((error) => console.warn('Updating the talk service failed:', error));
+    }).catch((error) => adapters.crashReporter.reportError('Updating the talk service', error));
   }
 
   notifications.onPress(NOTIFICATION_TOPIC, ({ actionId }) => {

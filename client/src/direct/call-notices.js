@@ -46,7 +46,9 @@ export function startCallNotices(runtime, tracker) {
   tracker.onChange((call, previousCall) => {
     if (!call || !previousCall || call.state === previousCall.state || call.closeAction) return;
     if (!isOpen(call))
-      announceOutcome(call).catch((error) => console.warn('Announcing the end of a call failed:', error));
+      announceOutcome(call).catch((error) =>
+        adapters.crashReporter.reportError('Announcing the end of a call', error),
+      );
     else if (call.isLocal) radio.playTone('directConnected');
   });
 }

@@ -51,7 +51,7 @@ export function startRinger(runtime, directTalk) {
     if ((call?.id ?? null) === notifiedId) return;
     notifiedId = call?.id ?? null;
     enqueueTask(() => (call ? showNotification(call) : notifications.cancel(NOTIFICATION_ID))).catch(
-      (error) => console.warn('Updating the call notification failed:', error),
+      (error) => adapters.crashReporter.reportError('Updating the call notification', error),
     );
   }
 

@@ -12,7 +12,6 @@ import { createTracker, isAccessUsable } from './tracker';
 const STALL_NOTIFICATION_ID = 'location-stalled';
 
 // The watchdog and the next write retry what failed, so a failure is only logged.
-const reportError = (error) => console.warn('Location sharing operation failed:', error);
 
 /**
  * Starts the service that shares this device's location while the user is signed in, on duty and has sharing
@@ -20,6 +19,7 @@ const reportError = (error) => console.warn('Location sharing operation failed:'
  */
 export function startLocationSharing({ adapters, api, i18n, radio, ready, session, store }) {
   const { appState, clock, location, network, notifications, storage } = adapters;
+  const reportError = (error) => adapters.crashReporter.reportError('Sharing the location', error);
   const changes = createEmitter();
   let snapshot = { access: null, isStalled: false };
   /** Who shares with whom and how often; null while not sharing. */

@@ -1,7 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { DEFAULT_SERVER_URL } from '~/config/environment';
-
 import { sessionEnded } from './actions';
 
 const DEVICE_DEFAULTS = {
@@ -50,9 +48,4 @@ export const { updateSettings, selectOrganisation, selectChannel } = settingsSli
 /** Returns the selected channel's id in the selected organisation, or null. */
 export function getSelectedChannelId({ settings }) {
   return settings.selectedChannelIds[settings.selectedOrgId] ?? null;
-}
-
-/** Returns the API's base URL, without a trailing slash. */
-export function getServerUrl({ settings }) {
-  return settings.serverUrl ?? DEFAULT_SERVER_URL;
 }

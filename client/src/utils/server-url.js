@@ -1,6 +1,3 @@
-const PRIVATE_HOST =
-  /^(localhost|[\w-]+\.local|(127|10)(\.\d+){3}|(192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2})$/;
-
 /** Returns a typed address as a base URL, with `https://` unless a scheme was typed; null when it is unusable. */
 export function parseServerUrl(text) {
   const address = text.trim();
@@ -13,8 +10,13 @@ export function parseServerUrl(text) {
   }
 }
 
-/** Returns true when `serverUrl` uses TLS, or is on the local network as in development. */
-export function isSecureServerUrl(serverUrl) {
-  const { protocol, hostname } = new URL(serverUrl);
-  return protocol === 'https:' || PRIVATE_HOST.test(hostname);
+/** Returns true when `serverUrl` uses TLS, or the entry point's `serverPolicy` does not require it. */
+export function isServerUrlAllowed(serverUrl, serverPolicy) {
+  return serverUrl.startsWith('https://') || serverPolicy.isCleartextAllowed;
+}
+
+/** Returns the API's base URL: `savedUrl`, or else the policy's default, or null when neither is allowed. */
+export function selectServerUrl(savedUrl, serverPolicy) {
+  const serverUrls = [savedUrl, serverPolicy.defaultUrl].map((text) => text && parseServerUrl(text));
+  return serverUrls.find((serverUrl) => serverUrl && isServerUrlAllowed(serverUrl, serverPolicy)) ?? null;
 }

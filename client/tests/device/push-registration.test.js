@@ -48,7 +48,6 @@ test('registers again for the next sign-in', async () => {
 });
 
 test('retries a failed registration at the next connection', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   const { http, goOffline, goOnline } = await createTestCalls({
     routes: { 'POST /devices': dropConnection },
   });
@@ -61,13 +60,12 @@ test('retries a failed registration at the next connection', async () => {
   expect(handleRegistration).toHaveBeenCalledTimes(1);
 });
 
-test('only warns when the platform issues no token', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+test('only reports an error when the platform issues no token', async () => {
   const error = new Error('Unable to get Firebase Messaging instance');
   const push = { ...createFakePush(), getDevice: () => Promise.reject(error) };
 
-  const { http } = await createTestCalls({ adapters: { push } });
+  const { http, adapters } = await createTestCalls({ adapters: { push } });
 
   expect(getTokens(http)).toEqual([]);
-  expect(warn).toHaveBeenCalledWith('Registering for push failed:', error);
+  expect(adapters.crashReporter.reports).toContainEqual({ operation: 'Registering for push', error });
 });

@@ -4,6 +4,7 @@ import { createFakeAudioSession } from './audio-session';
 import { createFakeBle } from './ble';
 import { createFakeClock } from './clock';
 import { createFakeCodec } from './codec';
+import { createFakeCrashReporter } from './crash-reporter';
 import { createFakeHaptics } from './haptics';
 import { createFakeHardwareKeys } from './hardware-keys';
 import { createFakeHttp } from './http';
@@ -31,6 +32,7 @@ export function createFakeAdapters() {
     ble: createFakeBle(),
     clock: createFakeClock(),
     codec: createFakeCodec(),
+    crashReporter: createFakeCrashReporter(),
     deepLinks: { getUrl: (path) => `pushtalkwalkie://${path}` },
     dialler: { open: jest.fn(async () => {}) },
     haptics: createFakeHaptics(),
@@ -50,6 +52,7 @@ export function createFakeAdapters() {
     push: createFakePush(),
     socket: createFakeSocketFactory(),
     photoPicker: createFakePhotoPicker(),
+    serverPolicy: { defaultUrl: 'https://walkie.example.com', isCleartextAllowed: false },
     sharing: createFakeSharing(),
     signInBrowser: createFakeSignInBrowser(),
     storage: createFakeStorage(),

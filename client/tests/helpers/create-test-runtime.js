@@ -1,4 +1,3 @@
-import { DEFAULT_SERVER_URL } from '~/config/environment';
 import { updateSettings } from '~/redux/settings-slice';
 import { createRuntime } from '~/runtime';
 import { SESSION_STORAGE_KEY } from '~/session/session';
@@ -41,7 +40,7 @@ export async function createTestRuntime({
   });
   adapters.http.setRoutes(routes);
   if (isSignedIn) {
-    const credentials = { token: TOKEN, userId: user.id, serverUrl: DEFAULT_SERVER_URL };
+    const credentials = { token: TOKEN, userId: user.id, serverUrl: adapters.serverPolicy.defaultUrl };
     await adapters.tokenStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(credentials));
   }
 

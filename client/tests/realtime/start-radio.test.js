@@ -19,7 +19,7 @@ async function connectRuntime() {
 test('connects to the selected organisation, with the token outside the URL', async () => {
   const { socket } = await connectRuntime();
 
-  expect(socket).toMatchObject({ url: `ws://localhost:8000/ws?orgId=${ORG_ID}`, token: TOKEN });
+  expect(socket).toMatchObject({ url: `wss://walkie.example.com/ws?orgId=${ORG_ID}`, token: TOKEN });
 });
 
 test('opens no socket while signed out', async () => {

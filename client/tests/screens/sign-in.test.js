@@ -163,3 +163,12 @@ test('a 401 returns to the sign-in screen', async () => {
 
   expect(await screen.findByRole('button', { name: 'Change server' })).toBeVisible();
 });
+
+test('a build whose only address is cleartext asks for a server and sends no request', async () => {
+  const serverPolicy = { defaultUrl: 'http://radio.example.com', isCleartextAllowed: false };
+
+  const { http } = await renderApp({ isSignedIn: false, adapters: { serverPolicy } });
+
+  expect(await screen.findByText(/enter your team's server address/)).toBeVisible();
+  expect(http.getRequests('GET /auth/providers')).toEqual([]);
+});

@@ -5,6 +5,7 @@ import pytest
 
 from tests.location.support import build_fix, get_lat, get_marker, list_markers, list_trail_lats, upload_fixes
 from tests.support.factories import add_member
+from walkie.schemas.location import LocationFixResponse
 
 
 def get_age(marker, clock):
@@ -75,6 +76,14 @@ async def test_backlog_fills_the_trail_without_moving_the_marker(team, clock):
 
     assert (await get_marker(team))["lat"] == get_lat(200)
     assert await list_trail_lats(team) == [get_lat(0), get_lat(100), get_lat(200)]
+
+
+async def test_trail_fix_has_the_documented_shape(team, clock):
+    await upload_fixes(team, build_fix(clock, speedMps=11.5, headingDeg=45, batteryLevel=0.78))
+
+    trail = await team.member.list_items(f"/orgs/{team.org_id}/members/{team.member.id}/trail")
+
+    assert trail == [LocationFixResponse.model_validate(await get_marker(team)).model_dump(mode="json")]
 
 
 async def test_repeated_upload_is_stored_once(team, clock):

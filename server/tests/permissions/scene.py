@@ -27,6 +27,16 @@ class Scene:
     def headers(self):
         return self.actor.headers if self.actor else {}
 
+    async def send_request(self, row):
+        method, path = row.route.split()
+        return await self.server.client.request(
+            method,
+            self.fill_placeholders(path),
+            headers=self.headers,
+            json=self.fill_placeholders(row.body),
+            **(row.options or {}),
+        )
+
     def fill_placeholders(self, template):
         if isinstance(template, dict):
             return {key: self.fill_placeholders(value) for key, value in template.items()}

@@ -10,15 +10,7 @@ from walkie.realtime.events import ClientMessage, CloseCode
 
 
 async def get_status(scene, row):
-    method, path = row.route.split()
-    response = await scene.server.client.request(
-        method,
-        scene.fill_placeholders(path),
-        headers=scene.headers,
-        json=scene.fill_placeholders(row.body),
-        **(row.options or {}),
-    )
-    return response.status_code
+    return (await scene.send_request(row)).status_code
 
 
 async def get_outcome(scene, sockets, row):

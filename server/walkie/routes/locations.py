@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Response
 
 from walkie.models import Membership
 from walkie.routes.dependencies import (
@@ -45,8 +45,9 @@ async def list_locations(membership: ActiveMembership, session: DatabaseSession,
     return await locations.list_latest_fixes(session, membership=membership, now=now)
 
 
-@router.get("/orgs/{org_id}/members/{user_id}/trail")
+@router.get("/orgs/{org_id}/members/{user_id}/trail", response_model=ItemList[LocationFixResponse])
 async def get_trail(
     user_id: PathId, membership: ActiveMembership, session: DatabaseSession, now: Now
-) -> ItemList[LocationFixResponse]:
-    return ItemList(items=await locations.get_trail(session, membership=membership, user_id=user_id, now=now))
+) -> Response:
+    trail = await locations.get_trail_json(session, membership=membership, user_id=user_id, now=now)
+    return Response(trail, media_type="application/json")

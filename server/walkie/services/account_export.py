@@ -46,9 +46,13 @@ async def export_account(
             column.label(to_camel(column.name)) for column in table.c if str(column) not in SECRET_COLUMNS
         ]
         rows = await session.execute(select(*columns).where(owner_column == user.id))
-        records.setdefault(to_camel(table.name), []).extend(dict(row) for row in rows.mappings())
+        names = tuple(rows.keys())
+        # A day of trail is thousands of rows, and `mappings()` converts them several times slower.
+        records.setdefault(to_camel(table.name), []).extend(
+            dict(zip(names, row, strict=True)) for row in rows.all()
+        )
     photo = await photos.find_photo(storage, user_id=user.id)
-    return AccountExport(
+    return AccountExport.model_construct(
         exported_at=now,
         user=UserResponse.model_validate(user),
         photo_jpeg_base64=base64.b64encode(photo).decode() if photo else None,

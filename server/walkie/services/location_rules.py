@@ -16,7 +16,8 @@ MAX_GROUND_SPEED_MPS = 90.0
 REPORTED_SPEED_MARGIN = 1.5
 
 
-@dataclass(frozen=True, slots=True)
+# Fix and Track are not frozen, because that makes them five times slower to create, once per trail fix.
+@dataclass(slots=True)
 class Fix:
     lat: float
     lng: float
@@ -27,7 +28,7 @@ class Fix:
     recorded_at: datetime
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class Track:
     """The accepted position of a member, and the last jump away from it that no fix has confirmed yet."""
 

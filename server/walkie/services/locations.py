@@ -5,29 +5,23 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
+from pydantic_core import to_json
 from sqlalchemy import Row, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from walkie.limits import FIX_HIDDEN_AFTER, TRAIL_MAX_FIXES, TRAIL_RETENTION
 from walkie.models import LatestFix, Membership, TrailFix
-from walkie.schemas.location import LatestFixList, LocationFixResponse
+from walkie.schemas.location import LatestFixList
 from walkie.services import memberships, plans
 from walkie.services.events import queue_resource_change
 from walkie.services.location_rules import Fix, remove_jumps
 from walkie.services.location_storage import (
     FIX_FIELD_NAMES,
     build_latest_fix_response,
-    get_fix_values,
     is_low_accuracy,
     lock_active_members,
     queue_location_events,
 )
-
-
-def build_fix_response(fix: Fix, *, org_id: str, user_id: str) -> LocationFixResponse:
-    return LocationFixResponse(
-        org_id=org_id, user_id=user_id, is_low_accuracy=is_low_accuracy(fix.accuracy_m), **get_fix_values(fix)
-    )
 
 
 async def list_latest_fixes(session: AsyncSession, *, membership: Membership, now: datetime) -> LatestFixList:
@@ -39,16 +33,29 @@ async def list_latest_fixes(session: AsyncSession, *, membership: Membership, no
     return LatestFixList(items=[build_latest_fix_response(row) for row in rows], server_time=now)
 
 
-def build_trail(
-    rows: Sequence[Row[*tuple[Any, ...]]], *, org_id: str, user_id: str
-) -> list[LocationFixResponse]:
-    fixes = remove_jumps(Fix(*row) for row in reversed(rows))
-    return [build_fix_response(fix, org_id=org_id, user_id=user_id) for fix in fixes]
+def encode_trail(rows: Sequence[Row[*tuple[Any, ...]]], *, org_id: str, user_id: str) -> bytes:
+    # A LocationFixResponse for each fix takes four times as long as these dictionaries.
+    items = [
+        {
+            "userId": user_id,
+            "orgId": org_id,
+            "lat": fix.lat,
+            "lng": fix.lng,
+            "accuracyM": fix.accuracy_m,
+            "speedMps": fix.speed_mps,
+            "headingDeg": fix.heading_deg,
+            "batteryLevel": fix.battery_level,
+            "recordedAt": fix.recorded_at,
+            "isLowAccuracy": is_low_accuracy(fix.accuracy_m),
+        }
+        for fix in remove_jumps(Fix(*row) for row in reversed(rows))
+    ]
+    return to_json({"items": items})
 
 
-async def get_trail(
+async def get_trail_json(
     session: AsyncSession, *, membership: Membership, user_id: str, now: datetime
-) -> list[LocationFixResponse]:
+) -> bytes:
     """Return the last 24 hours of `user_id`, oldest first and without impossible jumps."""
     if user_id != membership.user_id:
         plans.require_dispatcher(membership)
@@ -62,7 +69,7 @@ async def get_trail(
         .limit(TRAIL_MAX_FIXES)
     )
     # A whole day is 17,280 fixes, too much work for the event loop that relays audio.
-    return await asyncio.to_thread(build_trail, result.all(), org_id=membership.org_id, user_id=user_id)
+    return await asyncio.to_thread(encode_trail, result.all(), org_id=membership.org_id, user_id=user_id)
 
 
 async def mark_sharing_stopped(session: AsyncSession, *, user_id: str, now: datetime) -> None:

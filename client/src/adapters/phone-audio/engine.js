@@ -6,6 +6,7 @@ import { createSerialQueue } from '~/utils/serial-queue';
 import { createTimeout } from '~/utils/timeout';
 
 import { createClock } from '../clock';
+import { reportError } from '../crash-reporter';
 import { acquireAudioDevice, releaseAudioDevice } from './device';
 
 /** Long enough for a reply to find the Bluetooth link still open. */
@@ -42,14 +43,14 @@ async function startEngine() {
   return true;
 }
 
-function warnOfFailure(error) {
-  console.warn('Audio engine operation failed:', error);
+function reportFailure(error) {
+  reportError('Running the audio engine', error);
   return false;
 }
 
 function ensureStarted() {
   if (!startResult) {
-    const result = enqueueTask(startEngine).catch(warnOfFailure);
+    const result = enqueueTask(startEngine).catch(reportFailure);
     startResult = result;
     result.then((isRunning) => {
       if (!isRunning && startResult === result) startResult = null;
@@ -61,13 +62,13 @@ function ensureStarted() {
 /** Pauses the engine after the system took the device. `resumeAudioEngine` serves its holders again. */
 export function suspendAudioEngine() {
   startResult = null;
-  enqueueTask(() => graph?.context.suspend()).catch(warnOfFailure);
+  enqueueTask(() => graph?.context.suspend()).catch(reportFailure);
 }
 
 // On iOS this also ends a recording, so it is only for an engine without holders.
 function stopEngine() {
   suspendAudioEngine();
-  enqueueTask(releaseAudioDevice).catch(warnOfFailure);
+  enqueueTask(releaseAudioDevice).catch(reportFailure);
 }
 
 /** Starts a stopped engine if it has holders. Resolves to false if the device is unavailable. */

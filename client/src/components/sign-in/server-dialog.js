@@ -10,11 +10,11 @@ import { useApiForm } from '~/hooks/use-api-form';
 /** Changes the server's address. It is offered only while signed out, so no token reaches another server. */
 export function ServerDialog({ onClose }) {
   const { t } = useTranslation();
-  const { getServerUrl } = useRuntime();
+  const { adapters, getServerUrl } = useRuntime();
   const changeServer = useChangeServer();
   const form = useApiForm({
-    rules: { serverUrl: createServerUrlRule(t) },
-    defaultValues: { serverUrl: getServerUrl() },
+    rules: { serverUrl: createServerUrlRule(t, adapters.serverPolicy) },
+    defaultValues: { serverUrl: getServerUrl() ?? '' },
     fieldByErrorCode: { server_not_found: 'serverUrl' },
     onSubmit: ({ serverUrl }) => changeServer.mutateAsync(serverUrl).then(onClose),
   });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSignInProviders } from '~/api/auth';
+import { useServerUrl, useSignInProviders } from '~/api/auth';
 import { Banner } from '~/components/banner';
 import { SkeletonRows } from '~/components/skeleton-rows';
 import { Text } from '~/components/text';
@@ -13,7 +13,9 @@ import { ProviderButton } from './provider-button';
 export function SignInOptions({ initialEmail, onCodeSent }) {
   const { t } = useTranslation();
   const { data: providers, isError, isPaused, refetch } = useSignInProviders();
+  const serverUrl = useServerUrl();
 
+  if (serverUrl === null) return <Banner icon="server" tone="accent" message={t('signIn.server.required')} />;
   if (!providers && isPaused) return <Banner icon="wifi-off" message={t('errors.network_error')} />;
   if (!providers && isError) {
     return (
