@@ -6,6 +6,7 @@ let launchResponse = null;
 
 const NATIVE_METHODS = {
   ExpoPushTokenManager: { getDevicePushTokenAsync: async () => 'native-token' },
+  NotificationsServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
   ExpoNotificationsEmitter: {
     getLastNotificationResponse: () => launchResponse,
     clearLastNotificationResponse: () => void (launchResponse = null),
@@ -17,7 +18,9 @@ const core = require('expo-modules-core');
 jest
   .spyOn(core, 'requireNativeModule')
   .mockImplementation((name) =>
-    name === 'ExpoGo' ? null : Object.assign(new core.NativeModule(), NATIVE_METHODS[name]),
+    name === 'ExpoGo'
+      ? null
+      : Object.assign(new core.NativeModule(), { removeListeners() {} }, NATIVE_METHODS[name]),
   );
 const { createPush } = require('~/adapters/push');
 
