@@ -1,3 +1,5 @@
+const PERMISSION_TEXTS_BY_LANGUAGE = require('./permission-texts.json');
+
 const { env } = process;
 
 const APPLICATION_ID = env.APPLICATION_ID ?? 'app.pushtalkwalkie';
@@ -6,13 +8,22 @@ const BRAND_COLOR = '#087a96';
 // The dev workspace loads this file from its own directory, where relative paths would not resolve.
 const resolveAsset = (fileName) => require.resolve(`./assets/${fileName}`);
 
-const PERMISSION_TEXTS = {
-  microphone: 'Sends your voice to your channel while you press the talk button.',
-  bluetooth: 'Connects to your Bluetooth talk button.',
-  location: 'Shows your position to your team on the map while you share it, and with an SOS that you send.',
-  photos: 'Lets you choose a profile photo.',
-  localNetwork: 'Connects to your team’s server when it is on the same network.',
-};
+const PERMISSION_TEXTS = PERMISSION_TEXTS_BY_LANGUAGE.en;
+
+/** Returns one language's InfoPlist.strings. Android's permission prompts use the system's own words. */
+function createIosLocale(texts) {
+  return {
+    ios: {
+      NSBluetoothAlwaysUsageDescription: texts.bluetooth,
+      NSLocalNetworkUsageDescription: texts.localNetwork,
+      NSLocationAlwaysAndWhenInUseUsageDescription: texts.location,
+      NSLocationAlwaysUsageDescription: texts.location,
+      NSLocationWhenInUseUsageDescription: texts.location,
+      NSMicrophoneUsageDescription: texts.microphone,
+      NSPhotoLibraryUsageDescription: texts.photos,
+    },
+  };
+}
 
 module.exports = {
   name: 'Push Talk Walkie',
@@ -21,6 +32,12 @@ module.exports = {
   version: '0.1.0',
   userInterfaceStyle: 'automatic',
   icon: resolveAsset('icon.png'),
+  locales: Object.fromEntries(
+    Object.entries(PERMISSION_TEXTS_BY_LANGUAGE).map(([language, texts]) => [
+      language,
+      createIosLocale(texts),
+    ]),
+  ),
   web: { output: 'single', favicon: resolveAsset('favicon.png') },
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -54,7 +71,8 @@ module.exports = {
   },
   plugins: [
     'expo-router',
-    'expo-localization',
+    // `supportsRTL` stays unset: it would overwrite the direction that the app's language setting stores.
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS_BY_LANGUAGE) }],
     'expo-web-browser',
     ['expo-secure-store', { faceIDPermission: false }],
     [

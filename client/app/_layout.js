@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { PageStack } from '~/components/navigation/page-stack';
 import { ToastHost } from '~/components/toast-host';
+import { DirectionProvider } from '~/contexts/direction-context';
 import { ThemeProvider } from '~/contexts/theme-context';
 import { useSession } from '~/hooks/use-session';
 
@@ -19,14 +20,16 @@ export default function RootLayout() {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <ThemeProvider preference={theme}>
-        <PageStack>
-          <Stack.Screen name="(session)" />
-          <Stack.Protected guard={status === 'signedOut'}>
-            <Stack.Screen name="(public)/sign-in" />
-            <Stack.Screen name="(public)/sign-in-callback" />
-          </Stack.Protected>
-        </PageStack>
-        <ToastHost />
+        <DirectionProvider>
+          <PageStack>
+            <Stack.Screen name="(session)" />
+            <Stack.Protected guard={status === 'signedOut'}>
+              <Stack.Screen name="(public)/sign-in" />
+              <Stack.Screen name="(public)/sign-in-callback" />
+            </Stack.Protected>
+          </PageStack>
+          <ToastHost />
+        </DirectionProvider>
       </ThemeProvider>
     </GestureHandlerRootView>
   );

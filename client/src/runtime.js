@@ -5,12 +5,14 @@ import { startDevice } from '~/device';
 import { startDirectTalk } from '~/direct/direct-talk';
 import { startDispatch } from '~/dispatch';
 import { createI18n } from '~/lang/i18n';
+import { followLanguageSetting } from '~/lang/language-setting';
 import { startLocationSharing } from '~/location/location-sharing';
 import { createNavigation } from '~/navigation/navigation';
 import { startNotificationRouting } from '~/navigation/notification-routing';
 import { startRadio } from '~/realtime/start-radio';
 import { sessionEnded } from '~/redux/actions';
 import { createStore } from '~/redux/store';
+import { startLanguageSync } from '~/session/language-sync';
 import { startSessionRenewal } from '~/session/renewal';
 import { startRevocationQueue } from '~/session/revocation-queue';
 import { createSession } from '~/session/session';
@@ -21,7 +23,7 @@ import { selectServerUrl } from '~/utils/server-url';
 export function createRuntime(adapters) {
   const { store, persistor, rehydrated } = createStore(adapters.storage);
   const { queryClient, restoreCache, clearCache } = createQueryCache(adapters);
-  const i18n = createI18n({ store, locale: adapters.locale });
+  const i18n = createI18n();
   const getServerUrl = () => selectServerUrl(store.getState().settings.serverUrl, adapters.serverPolicy);
 
   const api = createApi({
@@ -40,12 +42,14 @@ export function createRuntime(adapters) {
       return Promise.allSettled([clearCache(), adapters.sharing.deleteSavedFiles()]);
     },
   });
-  const ready = Promise.all([rehydrated, restoreCache()]).then(session.restore);
+  const languageApplied = rehydrated.then(() => followLanguageSetting({ adapters, i18n, store }));
+  const ready = Promise.all([languageApplied, restoreCache()]).then(session.restore);
 
   const runtime = { adapters, store, persistor, queryClient, api, session, i18n, getServerUrl, ready };
   startSessionRenewal(runtime);
   pruneSelection(runtime);
   runtime.radio = startRadio(runtime);
+  startLanguageSync(runtime);
   runtime.device = startDevice(runtime);
   runtime.locationSharing = startLocationSharing(runtime);
   runtime.navigation = createNavigation(runtime);

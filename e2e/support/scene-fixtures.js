@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from './fixtures.js';
+import { applyFontScale } from './font-scale.js';
 import { VIEWPORTS } from './viewports.js';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../screenshots');
@@ -10,12 +11,14 @@ const VARIANTS = {
   light: { colorScheme: 'light', viewport: VIEWPORTS.phone },
   dark: { colorScheme: 'dark', viewport: VIEWPORTS.phone },
   narrow: { colorScheme: 'light', viewport: VIEWPORTS.narrow },
+  'large-text': { colorScheme: 'light', viewport: VIEWPORTS.smallPhone, fontScale: 2 },
+  tablet: { colorScheme: 'light', viewport: VIEWPORTS.tablet },
   desktop: { colorScheme: 'light', viewport: VIEWPORTS.desktop },
   'desktop-dark': { colorScheme: 'dark', viewport: VIEWPORTS.desktop },
 };
 
 /** The variants of a main screen. */
-export const ALL_VARIANTS = Object.keys(VARIANTS);
+export const ALL_VARIANTS = ['light', 'dark', 'narrow', 'desktop', 'desktop-dark'];
 
 /** Resolves once fonts and images have loaded and a few frames have let `onLayout` handlers run. */
 function waitForLayout(page) {
@@ -26,9 +29,13 @@ function waitForLayout(page) {
   });
 }
 
-async function applyVariant(page, { colorScheme, viewport }) {
+async function applyVariant(page, { colorScheme, viewport, fontScale }) {
+  await page.evaluate(applyFontScale, 1);
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
+  await waitForLayout(page);
+  if (!fontScale) return;
+  await page.evaluate(applyFontScale, fontScale);
   await waitForLayout(page);
 }
 

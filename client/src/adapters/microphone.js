@@ -30,6 +30,7 @@ export function createMicrophone() {
     },
     // The permission changes only in the system settings, and the radio reads it again on return.
     onPermissionChange: () => () => {},
+    canSelectDevice: false,
     start: (onSamples) => holdRecorder('microphone', onSamples),
     async stop() {
       await new Promise((resolve) => clock.setTimeout(resolve, CAPTURE_TAIL_MS));

@@ -11,6 +11,37 @@ const INPUT_LATENCY_MS = 64;
 /** A suspended context delivers no samples. */
 const DRAIN_TIMEOUT_MS = 300;
 
+/** Chromium lists the system's default devices a second time under these ids. */
+const ALIAS_DEVICE_IDS = ['default', 'communications'];
+
+async function listDevices() {
+  const devices = await navigator.mediaDevices.enumerateDevices();
+  return devices
+    .filter(
+      ({ kind, deviceId, label }) => kind === 'audioinput' && label && !ALIAS_DEVICE_IDS.includes(deviceId),
+    )
+    .map(({ deviceId, label }) => ({ id: deviceId, name: label }));
+}
+
+function onDevicesChange(listener) {
+  navigator.mediaDevices.addEventListener('devicechange', listener);
+  return () => navigator.mediaDevices.removeEventListener('devicechange', listener);
+}
+
+/** Opens the microphone `deviceId`, or the default one when `deviceId` is null or unplugged. */
+async function openStream(deviceId) {
+  if (deviceId === null) return navigator.mediaDevices.getUserMedia(CONSTRAINTS);
+  try {
+    // A browser may override an id that is only `ideal` with its own preference.
+    return await navigator.mediaDevices.getUserMedia({
+      audio: { ...CONSTRAINTS.audio, deviceId: { exact: deviceId } },
+    });
+  } catch (error) {
+    if (error.name !== 'OverconstrainedError' && error.name !== 'NotFoundError') throw error;
+    return openStream(null);
+  }
+}
+
 const stopTracks = (stream) => stream.getTracks().forEach((track) => track.stop());
 
 /** @returns {import('~/audio/adapter-types').MicrophoneAdapter} */
@@ -19,6 +50,7 @@ export function createMicrophone() {
   let permissionStatus = null;
   let hasCaptured = false;
   let graph = null;
+  let selectedDeviceId = null;
 
   function readPermission() {
     if (permissionStatus.state !== 'prompt') return permissionStatus.state;
@@ -41,7 +73,7 @@ export function createMicrophone() {
 
   async function start(onSamples) {
     const context = getAudioContext();
-    const stream = await navigator.mediaDevices.getUserMedia(CONSTRAINTS);
+    const stream = await openStream(selectedDeviceId);
     try {
       context.resume();
       await loadWorklet();
@@ -79,5 +111,17 @@ export function createMicrophone() {
     stopTracks(stream);
   }
 
-  return { getPermission, requestPermission, onPermissionChange: permissionChanges.subscribe, start, stop };
+  return {
+    getPermission,
+    requestPermission,
+    onPermissionChange: permissionChanges.subscribe,
+    start,
+    stop,
+    canSelectDevice: navigator.mediaDevices !== undefined,
+    listDevices,
+    onDevicesChange,
+    selectDevice(deviceId) {
+      selectedDeviceId = deviceId;
+    },
+  };
 }

@@ -1,6 +1,6 @@
 import Joi from 'joi';
 
-import { extractInviteCode, normaliseCode, normaliseName } from '~/utils/normalise-text';
+import { extractInviteCode, normaliseCode, normaliseDigits, normaliseName } from '~/utils/normalise-text';
 import { isServerUrlAllowed, parseServerUrl } from '~/utils/server-url';
 
 import constraints from './generated/constraints.json';
@@ -46,7 +46,7 @@ export function createNoteRule(t, { maxLength }) {
 export function createCallsignRule(t) {
   const { maxLength, pattern } = constraints.ProfileUpdate.callsign;
   return createRule(
-    (text) => text.trim().toUpperCase() || null,
+    (text) => normaliseDigits(text).trim().toUpperCase() || null,
     (callsign) => {
       if (callsign === null) return null;
       if (!new RegExp(pattern).test(callsign)) return t('validation.callsignCharacters');
@@ -88,11 +88,12 @@ export function createInviteCodeRule(t) {
 
 /** A whole number within the limits `{minimum, maximum}`. */
 export function createIntegerRule(t, { minimum, maximum }) {
-  return Joi.number()
-    .integer()
-    .min(minimum)
-    .max(maximum)
-    .messages({ '*': t('validation.integerRange', { minimum, maximum }) });
+  const integerSchema = Joi.number().integer().min(minimum).max(maximum);
+  return createRule(
+    (input) => integerSchema.validate(normaliseDigits(String(input))).value,
+    (value) =>
+      integerSchema.validate(value).error ? t('validation.integerRange', { minimum, maximum }) : null,
+  );
 }
 
 /** The address of a server. */

@@ -11,6 +11,8 @@
  * @property {(onSamples: (samples: Float32Array) => void) => Promise<void>} start Delivers chunks of
  *   any length. Rejects when capture cannot start. Calls of `start` and `stop` never overlap.
  * @property {() => Promise<void>} stop Resolves after the audio spoken before the call was delivered.
+ * @property {boolean} canSelectDevice When true, the adapter also has `listDevices()`, which resolves to
+ *   `[{id, name}]`, `onDevicesChange(listener)` and `selectDevice(id | null)`.
  *
  * @typedef {object} PlaybackAdapter
  * @property {(samples: Float32Array) => void} enqueue Plays speech without a gap after what is queued.

@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native';
 import { Icon } from '~/components/icon';
 import { Text } from '~/components/text';
 import { useTheme } from '~/contexts/theme-context';
+import { useStartAlignment } from '~/hooks/use-start-alignment';
 
 function getBorderClass({ error, isFocused }) {
   if (error) return 'border-danger';
@@ -14,6 +15,7 @@ function getBorderClass({ error, isFocused }) {
 export function Input({ label, error, hint, onFocus, onBlur, className = '', ...props }) {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const alignment = useStartAlignment(className, { isTextField: true });
 
   return (
     <View className="gap-1.5">
@@ -27,7 +29,7 @@ export function Input({ label, error, hint, onFocus, onBlur, className = '', ...
         keyboardAppearance={scheme}
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
-        className={`min-h-[50px] rounded-2xl border-[1.5px] bg-card px-4 py-3 text-[16px] text-default ${getBorderClass({ error, isFocused })} ${className}`}
+        className={`min-h-[50px] rounded-2xl border-[1.5px] bg-card px-4 py-3 text-[16px] text-default ${getBorderClass({ error, isFocused })} ${alignment} ${className}`}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

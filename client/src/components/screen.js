@@ -1,3 +1,4 @@
+import { useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,12 +13,22 @@ export function Screen({ header, footer, scroll = true, width = 'form', classNam
   const bottomInset = useBottomInset();
   const columnClasses = `w-full self-center px-3 ${width === 'form' ? 'max-w-form' : ''}`;
 
+  const frameRef = useRef(null);
+  const [frameTop, setFrameTop] = useState(0);
+
+  // KeyboardAvoidingView assumes that its parent starts at the window's top, which a banner above it breaks.
+  function measureFrameTop() {
+    frameRef.current?.measure((_x, _y, _width, _height, _pageX, pageY) => setFrameTop(pageY));
+  }
+
   return (
     <View
+      ref={frameRef}
+      onLayout={measureFrameTop}
       className="flex-1 bg-page"
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={frameTop} style={{ flex: 1 }}>
         {header ? <View className={columnClasses}>{header}</View> : null}
         {scroll ? (
           <ScrollView

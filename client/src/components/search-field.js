@@ -5,12 +5,14 @@ import { TextInput, View } from 'react-native';
 import { Icon } from '~/components/icon';
 import { IconButton } from '~/components/icon-button';
 import { useTheme } from '~/contexts/theme-context';
+import { useStartAlignment } from '~/hooks/use-start-alignment';
 
 /** A filter field with a clear button. `surface` is its own background: 'page' when it is inside a card. */
 export function SearchField({ value, onChangeText, placeholder, surface = 'card', onFocus }) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const alignment = useStartAlignment('', { isTextField: true });
 
   return (
     <View
@@ -34,7 +36,7 @@ export function SearchField({ value, onChangeText, placeholder, surface = 'card'
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="min-h-[44px] min-w-0 flex-1 text-[16px] text-default"
+        className={`min-h-[44px] min-w-0 flex-1 text-[16px] text-default ${alignment}`}
       />
       {value ? (
         <IconButton

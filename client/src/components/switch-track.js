@@ -1,11 +1,14 @@
-import { I18nManager, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { useLayoutDirection } from '~/contexts/direction-context';
 
 const THUMB_TRAVEL = 18;
 
 /** The drawing of a switch. The pressable that contains it carries the role and the state. */
 export function SwitchTrack({ value }) {
-  const offset = value ? THUMB_TRAVEL * (I18nManager.isRTL ? -1 : 1) : 0;
+  const travel = useLayoutDirection() === 'rtl' ? -THUMB_TRAVEL : THUMB_TRAVEL;
+  const offset = value ? travel : 0;
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(offset, { duration: 140 }) }],
   }));

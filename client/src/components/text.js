@@ -1,5 +1,8 @@
 import { Text as NativeText } from 'react-native';
 
+import { useLayoutDirection } from '~/contexts/direction-context';
+import { useStartAlignment } from '~/hooks/use-start-alignment';
+
 const VARIANT_CLASSES = {
   display: 'text-[24px] leading-[30px] font-bold',
   title: 'text-[18px] leading-[23px] font-bold',
@@ -9,7 +12,7 @@ const VARIANT_CLASSES = {
   callout: 'text-[14px] leading-[20px]',
   caption: 'text-[13px] leading-[18px]',
   small: 'text-[12px] leading-[16px]',
-  overline: 'text-[12px] leading-[16px] font-semibold uppercase tracking-[0.5px]',
+  overline: 'text-[12px] leading-[16px] font-semibold uppercase',
 };
 
 const TONE_CLASSES = {
@@ -25,10 +28,14 @@ const TONE_CLASSES = {
 
 /** Text in one of the theme's sizes (`variant`) and colours (`tone`). */
 export function Text({ variant = 'body', tone = 'default', className = '', ...props }) {
+  const alignment = useStartAlignment(className);
+  // Letter spacing breaks the joins of Arabic script.
+  const tracking = useLayoutDirection() === 'ltr' && variant === 'overline' ? 'tracking-[0.5px]' : '';
+
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${className}`}
+      className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${alignment} ${tracking} ${className}`}
       {...props}
     />
   );

@@ -5,16 +5,15 @@ import { Input } from '~/components/input';
 import { MutationDialog } from '~/components/mutation-dialog';
 import { normaliseCode } from '~/utils/normalise-text';
 
-const CONFIRMATION_WORD = 'DELETE';
-
-/** A MutationDialog for a deletion that cannot be undone: the user must type DELETE first. */
+/** A MutationDialog for a deletion that cannot be undone: the user must type DELETE, in their language, first. */
 export function TypedConfirmationDialog(props) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  const word = t('account.confirmationWord');
   return (
-    <MutationDialog isDestructive isConfirmDisabled={normaliseCode(text) !== CONFIRMATION_WORD} {...props}>
+    <MutationDialog isDestructive isConfirmDisabled={normaliseCode(text) !== word} {...props}>
       <Input
-        label={t('account.typeToConfirm', { word: CONFIRMATION_WORD })}
+        label={t('account.typeToConfirm', { word })}
         value={text}
         onChangeText={setText}
         autoCapitalize="characters"

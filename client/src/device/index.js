@@ -1,5 +1,6 @@
 import { startAudioRoute } from './audio-route';
 import { startBleButton } from './ble-button';
+import { startMicrophoneSelection } from './microphone-selection';
 import { startPttKey } from './ptt-key';
 import { startPushRegistration } from './push-registration';
 import { startTalkService } from './talk-service';
@@ -16,6 +17,7 @@ function nameNotificationKinds({ adapters, i18n }) {
 export function startDevice(runtime) {
   nameNotificationKinds(runtime);
   runtime.i18n.on('languageChanged', () => nameNotificationKinds(runtime));
+  startMicrophoneSelection(runtime);
   startTalkService(runtime);
   startPushRegistration(runtime);
   return {

@@ -1,27 +1,27 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { FALLBACK_LANGUAGE, LANGUAGES } from '~/constants/languages';
+
+import { isolateValue, markDirection } from './bidi';
 import * as en from './en';
 
-const FALLBACK_LANGUAGE = 'en';
-const RESOURCES = { en: { translation: { ...en } } };
-
-/** Creates an i18next instance that follows the `language` setting, or the device when that is null. */
-export function createI18n({ store, locale }) {
-  const deviceLanguage = locale.getLanguageCodes().find((code) => code in RESOURCES) ?? FALLBACK_LANGUAGE;
-  const getLanguage = () => store.getState().settings.language ?? deviceLanguage;
-
+/** Creates an i18next instance in English. `followLanguageSetting` loads and selects other languages. */
+export function createI18n() {
   const i18n = createInstance();
-  i18n.use(initReactI18next).init({
-    resources: RESOURCES,
-    lng: getLanguage(),
-    fallbackLng: FALLBACK_LANGUAGE,
-    initAsync: false,
-    // React renders strings as text, so HTML escaping would show entities to the user.
-    interpolation: { escapeValue: false },
-  });
-  store.subscribe(() => {
-    if (getLanguage() !== i18n.language) i18n.changeLanguage(getLanguage());
-  });
+  const getDirection = () => LANGUAGES[i18n.language].direction;
+
+  i18n
+    .use(initReactI18next)
+    .use({ type: 'postProcessor', name: 'bidi', process: (text) => markDirection(text, getDirection()) })
+    .init({
+      resources: { en: { translation: { ...en } } },
+      lng: FALLBACK_LANGUAGE,
+      fallbackLng: FALLBACK_LANGUAGE,
+      initAsync: false,
+      postProcess: 'bidi',
+      // React renders strings as text, so values need no HTML escaping. `{{- url}}` skips the isolation.
+      interpolation: { escape: (value) => isolateValue(value, getDirection()) },
+    });
   return i18n;
 }

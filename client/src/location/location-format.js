@@ -1,3 +1,4 @@
+import { getFormatLocale } from '~/utils/format-time';
 import { getCompassPoint } from '~/utils/geo';
 
 const METRES_PER_MILE = 1609.344;
@@ -13,9 +14,10 @@ export function usesImperialUnits({ measurementSystem, regionCode }) {
 
 /** Returns the functions that turn distances, speeds, ages and member entries into the user's words. */
 export function createLocationFormat({ t, language, isImperial }) {
+  const locale = getFormatLocale(language);
   // Constructing an Intl.NumberFormat is slow on Hermes, so each is built once.
-  const integerFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 0 });
-  const decimalFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
+  const integerFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 0 });
+  const decimalFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
   const formatLongValue = (value) => (value < 10 ? decimalFormat : integerFormat).format(value);
   const formatShortValue = (value) => integerFormat.format(value < 100 ? value : Math.round(value / 10) * 10);
 

@@ -11,6 +11,7 @@ const DEVICE_DEFAULTS = {
   tonesOn: true,
   hapticsOn: true,
   audioRoute: 'speaker',
+  microphoneId: null,
   pttKeyCode: null,
   pttKeyName: null,
   pttBroadcast: null,

@@ -3,6 +3,11 @@ const MINUTE_MS = 60 * SECOND_MS;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 
+/** Returns the Intl locale of `language`, with the ASCII digits that counts, durations and codes also use. */
+export function getFormatLocale(language) {
+  return `${language}-u-nu-latn`;
+}
+
 /** Formats `durationMs` as minutes and seconds ("0:06"), rounded to the nearest second. */
 export function formatDuration(durationMs) {
   const totalSeconds = Math.max(0, Math.round(durationMs / SECOND_MS));
@@ -11,12 +16,12 @@ export function formatDuration(durationMs) {
 
 /** Formats the time of day of `date` (a Date, an ISO string or epoch milliseconds). */
 export function formatClockTime(date, language) {
-  return new Date(date).toLocaleTimeString(language, { hour: 'numeric', minute: '2-digit' });
+  return new Date(date).toLocaleTimeString(getFormatLocale(language), { hour: 'numeric', minute: '2-digit' });
 }
 
 /** Formats the day and month of `date`. */
 export function formatDate(date, language) {
-  return new Date(date).toLocaleDateString(language, { day: 'numeric', month: 'short' });
+  return new Date(date).toLocaleDateString(getFormatLocale(language), { day: 'numeric', month: 'short' });
 }
 
 /** Formats the time of day for a `date` on the same day as `nowMs`, and the day and month otherwise. */

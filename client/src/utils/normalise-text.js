@@ -1,5 +1,12 @@
 const INVISIBLE_TEXT = /^[\p{Zs}\p{Cf}\p{Mn}]*$/u;
 const CODE_SEPARATORS = /[\p{Z}\p{Pd}\p{Cc}\p{Cf}]/gu;
+const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+
+/** Returns `text` with the digits of Arabic and Persian keyboards in ASCII. */
+export function normaliseDigits(text) {
+  // The zero of both digit ranges is at a multiple of 16.
+  return text.replace(ARABIC_INDIC_DIGITS, (digit) => digit.charCodeAt(0) % 16);
+}
 
 /** Returns `text` as the server stores a name: NFC, trimmed, single spaces. Invisible text becomes empty. */
 export function normaliseName(text) {
@@ -9,7 +16,7 @@ export function normaliseName(text) {
 
 /** Returns a typed or pasted code in upper case, without spaces or hyphens. */
 export function normaliseCode(text) {
-  return text.normalize('NFKC').replace(CODE_SEPARATORS, '').toUpperCase();
+  return normaliseDigits(text).normalize('NFKC').replace(CODE_SEPARATORS, '').toUpperCase();
 }
 
 /** Returns the code in `text`, which is either a code or contains an invite link. */
@@ -25,7 +32,7 @@ export function formatInviteCode(code) {
 /** Returns true when `text` contains `searchText`, ignoring case and accents. */
 export function matchesSearch(text, searchText) {
   const foldText = (value) =>
-    normaliseName(value)
+    normaliseName(normaliseDigits(value))
       .normalize('NFD')
       .replace(/\p{Mn}/gu, '')
       .toLowerCase();

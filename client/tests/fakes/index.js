@@ -9,6 +9,7 @@ import { createFakeHaptics } from './haptics';
 import { createFakeHardwareKeys } from './hardware-keys';
 import { createFakeHttp } from './http';
 import { createFakeKeepAwake } from './keep-awake';
+import { createFakeLocale } from './locale';
 import { createFakeLocation } from './location';
 import { createFakeMap } from './map';
 import { createFakeMicrophone } from './microphone';
@@ -39,10 +40,7 @@ export function createFakeAdapters() {
     hardwareKeys: createFakeHardwareKeys(),
     http: createFakeHttp(),
     keepAwake: createFakeKeepAwake(),
-    locale: {
-      getLanguageCodes: () => ['en'],
-      getRegion: () => ({ regionCode: 'DE', measurementSystem: 'metric' }),
-    },
+    locale: createFakeLocale(),
     location: createFakeLocation(),
     map: createFakeMap(),
     microphone: createFakeMicrophone(),

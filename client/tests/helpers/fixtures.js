@@ -11,6 +11,7 @@ export function buildUser(overrides) {
     displayName: 'Maya Okafor',
     callsign: 'BASE',
     photoUrl: null,
+    language: 'en',
     createdAt: CREATED_AT,
     deletionRequestedAt: null,
     ...overrides,

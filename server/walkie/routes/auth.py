@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Form, Query, Response
+from fastapi import APIRouter, Form, Header, Query, Response
 from fastapi.responses import HTMLResponse, RedirectResponse
 
 from walkie.routes.dependencies import ClientAddress, Context, CurrentSession, DatabaseSession, Now, PathId
@@ -76,13 +76,17 @@ async def start_authorization(
 
 @router.get("/{provider}/callback", status_code=303, response_class=RedirectResponse)
 async def receive_callback(
-    provider: PathId, callback: Annotated[AuthorizationCallback, Query()], context: Context
+    provider: PathId,
+    callback: Annotated[AuthorizationCallback, Query()],
+    context: Context,
+    accept_language: Annotated[str, Header(include_in_schema=False)] = DEFAULT_LANGUAGE,
 ) -> Response:
     app_url = await oidc_sign_in.finish_authorization(
         context, provider_id=provider, state=callback.state, code=callback.code, error=callback.error
     )
     if app_url is None:
-        return HTMLResponse(render_template("sign-in-expired.html.jinja", DEFAULT_LANGUAGE), status_code=400)
+        language = accept_language.partition(",")[0]
+        return HTMLResponse(render_template("sign-in-expired.html.jinja", language), status_code=400)
     return RedirectResponse(app_url, status_code=303)
 
 

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from walkie import limits
 from walkie.context import AppContext
 from walkie.errors import InvalidInviteError
-from walkie.models import Invite, Membership, MembershipStatus, Organisation
+from walkie.models import Invite, Membership, MembershipStatus, Organisation, User
 from walkie.schemas.invites import InviteCreate, InvitePreview, InviteResponse
 from walkie.schemas.organisations import OrganisationResponse
 from walkie.services import memberships, organisations, permissions, quotas
@@ -62,7 +62,9 @@ async def create_invite(
         await context.rate_limiter.count_request(limits.INVITE_MAILS_PER_USER, user_id)
         await context.rate_limiter.count_request(limits.INVITE_MAILS_PER_ADDRESS, client_address)
         await context.rate_limiter.count_request(limits.INVITE_MAILS_PER_RECIPIENT, request.email)
-        _queue_invite_mail(session, context, sender=membership, recipient=request.email, invite=response)
+        await _queue_invite_mail(
+            session, context, sender=membership, recipient=request.email, invite=response
+        )
     queue_resource_change(session, "invites", org_id=request.org_id)
     return response
 
@@ -171,10 +173,13 @@ def _create_invalid_invite_error() -> InvalidInviteError:
     return InvalidInviteError("invite code is unknown, expired, used up or not valid for this user")
 
 
-def _queue_invite_mail(
+async def _queue_invite_mail(
     session: AsyncSession, context: AppContext, *, sender: Membership, recipient: str, invite: InviteResponse
 ) -> None:
-    language = sender.user.language
+    # A recipient without an account is most likely to read the sender's language.
+    language = (
+        await session.scalar(select(User.language).where(User.email == recipient)) or sender.user.language
+    )
     context.mailer.queue_mail(
         session,
         recipient=recipient,

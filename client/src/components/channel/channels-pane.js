@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOrganisation } from '~/api/organisations';
+import { NotificationPrompt } from '~/components/device/notification-prompt';
 import { Header } from '~/components/header';
 import { IconButton } from '~/components/icon-button';
 import { OrganisationSwitcher } from '~/components/organisation/organisation-switcher';
@@ -26,6 +27,7 @@ export function ChannelsPane() {
 
   return (
     <Screen scroll={false} header={header}>
+      <NotificationPrompt />
       <ChannelList onSelect={openChannel} />
     </Screen>
   );

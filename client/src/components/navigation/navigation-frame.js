@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { NavigationRail } from '~/components/navigation/navigation-rail';
 import { OfflineBanner } from '~/components/navigation/offline-banner';
+import { TabTitle } from '~/components/navigation/tab-title';
 import { TalkAnnouncer } from '~/components/talk/talk-announcer';
 import { useIsWide } from '~/hooks/use-is-wide';
 import { useRadio } from '~/hooks/use-radio';
@@ -32,6 +33,7 @@ export function NavigationFrame({ children }) {
         </View>
       </SafeAreaInsetsContext.Provider>
       <TalkAnnouncer />
+      <TabTitle />
     </View>
   );
 }

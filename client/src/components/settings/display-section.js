@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '~/components/section';
+import { RestartBanner } from '~/components/settings/restart-banner';
 import { SettingPicker } from '~/components/settings/setting-picker';
+import { LANGUAGES } from '~/constants/languages';
 
-/** Theme and language. Each registered language is listed under its own name. */
+/** Theme and language. Each language is listed under its own name. */
 export function DisplaySection() {
-  const { t, i18n } = useTranslation();
-  const languageOptions = Object.keys(i18n.store.data).map((code) => ({
-    value: code,
-    label: t('settings.language.ownName', { lng: code }),
-  }));
+  const { t } = useTranslation();
+  const languageOptions = Object.entries(LANGUAGES).map(([value, { name }]) => ({ value, label: name }));
 
   return (
     <Section title={t('settings.display')}>
@@ -37,6 +36,7 @@ export function DisplaySection() {
           ...languageOptions,
         ]}
       />
+      <RestartBanner />
     </Section>
   );
 }

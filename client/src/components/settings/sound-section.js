@@ -2,17 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Section } from '~/components/section';
+import { MicrophonePicker } from '~/components/settings/microphone-picker';
 import { SettingPicker } from '~/components/settings/setting-picker';
 import { SettingSwitch } from '~/components/settings/setting-switch';
+import { useRuntime } from '~/contexts/runtime-context';
 import { useAudioRouteOptions } from '~/hooks/use-audio-route-options';
 
 /** What the user hears and feels, and how much data speech takes. */
 export function SoundSection() {
   const { t } = useTranslation();
+  const { microphone } = useRuntime().adapters;
   const { options, activeRoute } = useAudioRouteOptions();
 
   return (
     <Section title={t('settings.sound')}>
+      {microphone.canSelectDevice ? <MicrophonePicker /> : null}
       {activeRoute ? (
         <SettingPicker
           name="audioRoute"

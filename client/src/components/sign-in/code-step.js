@@ -9,6 +9,7 @@ import { FormInput } from '~/components/form-input';
 import { Header } from '~/components/header';
 import { Screen } from '~/components/screen';
 import { Text } from '~/components/text';
+import { useAndroidBack } from '~/hooks/use-android-back';
 import { useApiForm } from '~/hooks/use-api-form';
 import { useErrorToast } from '~/hooks/use-error-toast';
 import { showToast } from '~/redux/toasts-slice';
@@ -26,6 +27,7 @@ export function CodeStep({ email, onBack }) {
     fieldByErrorCode: { sign_in_code_invalid: 'code', sign_in_code_expired: 'code' },
     onSubmit: ({ code }) => signIn.mutateAsync({ email, code }),
   });
+  useAndroidBack(onBack);
 
   function confirmNewCode() {
     form.reset();

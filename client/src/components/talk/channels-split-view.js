@@ -1,5 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { ChannelsPane } from '~/components/channel/channels-pane';
 import { EmptyState } from '~/components/empty-state';
@@ -12,8 +13,11 @@ export function ChannelsSplitView() {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const channel = useSelectedChannel();
+  // A browser keeps covered screens mounted. A tablet shows them during the back gesture, so it needs them.
+  const isCovered = !useIsFocused() && Platform.OS === 'web';
 
   if (!isWide) return <ChannelsPane />;
+  if (isCovered) return null;
   return (
     <View className="flex-1 flex-row bg-page">
       <View className="w-[42%] max-w-[380px]">

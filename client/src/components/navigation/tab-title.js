@@ -1,0 +1,4 @@
+/** Phones have no browser tab. */
+export function TabTitle() {
+  return null;
+}
