@@ -20,7 +20,8 @@ export function hasProblem(entry) {
 /** An alert's position shows even when its sender does not share, and however old it is. */
 function addAlert(entry, { lat, lng, createdAt }, nowMs) {
   const recordedAtMs = Date.parse(createdAt);
-  if (entry.fix || lat === null) return { ...entry, isSos: true };
+  const hasCurrentFix = entry.fix?.isSharing || entry.fix?.recordedAtMs >= recordedAtMs;
+  if (hasCurrentFix || lat === null) return { ...entry, isSos: true };
   const fix = { ...UNKNOWN_FIX_FIELDS, lat, lng, isSharing: true, recordedAtMs };
   const ageMs =
     createMemberEntry(entry.member, fix, nowMs).ageMs ??

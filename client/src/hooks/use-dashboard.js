@@ -7,9 +7,9 @@ import { useRuntime } from '~/contexts/runtime-context';
 import { getDashboardEntries } from '~/dispatch/dashboard-entries';
 import { useMemberLocations } from '~/hooks/use-member-locations';
 import { useRadio } from '~/hooks/use-radio';
+import { useSosAlerts } from '~/hooks/use-sos-alerts';
 import { BROADCAST_KEY } from '~/realtime/radio-state';
 
-const alerts = [];
 const selectMember = (userId) => router.setParams({ userId: userId ?? undefined });
 const setChannelFilter = (channelId) => router.setParams({ channel: channelId ?? undefined });
 
@@ -19,6 +19,7 @@ export function useDashboard() {
   const { id: orgId } = useOrganisation();
   const params = useLocalSearchParams();
   const { query, entries: allEntries } = useMemberLocations(orgId);
+  const alerts = useSosAlerts(orgId);
   const overview = useRadio((snapshot) => snapshot.overview);
   const broadcasterId = useRadio(({ floors }) => floors[BROADCAST_KEY]?.holderId);
   const filterChannel = useChannels(orgId).data?.find(({ id }) => id === params.channel);

@@ -35,7 +35,7 @@ export function BroadcastPane() {
 
   // The button comes last: a sheet grows upwards, so the report never moves it away from the thumb.
   return (
-    <View className="gap-3 px-1 pb-2">
+    <View testID="broadcast-pane" className="gap-3 px-1 pb-2">
       {report ? <DeliveryReport report={report} /> : null}
       {report && view.state === 'idle' ? null : (
         <View className="rounded-2xl bg-page p-3">

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Badge } from '~/components/badge';
 import { MemberRoster } from '~/components/dispatch/member-roster';
 import { Icon } from '~/components/icon';
+import { SosInbox } from '~/components/sos/sos-inbox';
 import { Text } from '~/components/text';
 import { Touchable } from '~/components/touchable';
 import { hasProblem } from '~/dispatch/dashboard-entries';
@@ -46,7 +47,7 @@ export function RosterSheetContent({ dashboard, headerHeight, isExpanded, onExpa
         listHeader={
           hasAlerts ? (
             <View className="px-3 pb-2">
-              
+              <SosInbox />
             </View>
           ) : null
         }

@@ -7,6 +7,7 @@ import { DashboardMap } from '~/components/dispatch/dashboard-map';
 import { DashboardTalkBar } from '~/components/dispatch/dashboard-talk-bar';
 import { MemberActions } from '~/components/dispatch/member-actions';
 import { MemberRoster } from '~/components/dispatch/member-roster';
+import { SosInbox } from '~/components/sos/sos-inbox';
 import { Text } from '~/components/text';
 import { PAGE_PADDING } from '~/constants/theme';
 import { useDashboard } from '~/hooks/use-dashboard';
@@ -32,7 +33,7 @@ export function WideDashboard({ channelColumn }) {
         </View>
         <View className="w-[300px] gap-1.5 desktop:w-[320px]">
           <ScrollView className="max-h-[55%] shrink-0 grow-0">
-            
+            <SosInbox />
           </ScrollView>
           <Text variant="overline" tone="muted" role="heading" aria-level={2} className="px-1 pt-2">
             {t('dispatch.members.title', { total: dashboard.entries.length })}

@@ -1,0 +1,21 @@
+import { flushPromises } from './create-test-radio';
+import { createTestRuntime } from './create-test-runtime';
+import { CHANNEL_ID, ORG_ID } from './fixtures';
+
+/** Starts the runtime with no screen, connected on the default channel. */
+export async function connectRuntime({ settings, ...options } = {}) {
+  const context = await createTestRuntime({
+    settings: { selectedChannelIds: { [ORG_ID]: CHANNEL_ID }, ...settings },
+    ...options,
+  });
+  const { socket } = context.adapters;
+  socket.current.accept();
+  await flushPromises();
+
+  async function receiveEvent(event) {
+    socket.current.receive(event);
+    await flushPromises();
+  }
+
+  return { ...context, receiveEvent };
+}
