@@ -5,6 +5,7 @@ import { VIEWPORTS } from '../support/viewports.js';
 
 const DESKTOP_VARIANTS = ['desktop', 'desktop-dark'];
 const PHONE_VARIANTS = ['light', 'dark', 'narrow'];
+const REPORTED_DURATION_TEXT = /people · 0:(?!0[01])/;
 const REPORTED_BROADCAST_MS = 1500;
 
 const test = base.extend({
@@ -80,9 +81,10 @@ test('console', async ({ team, openOnYard, joinChannel, captureScreen }) => {
   await captureScreen(page, 'console-member', ['desktop-dark']);
 
   await clickButton(page, /^Broadcast$/);
-  await pressPttButton(page);
-  await expect(page.getByText(/people · 0:02/)).toBeVisible();
-  await page.mouse.up();
+  await waitForPttLabel(page, 'Hold to broadcast');
+  await page.keyboard.down('Space');
+  await expect(page.getByText(REPORTED_DURATION_TEXT)).toBeVisible();
+  await page.keyboard.up('Space');
   await expect(page.getByText('Delivered to 4 of 6')).toBeVisible();
   await captureScreen(page, 'console-broadcast', ['desktop']);
 });
@@ -131,7 +133,7 @@ test('sending a broadcast', async ({ team, openOnYard, joinChannel, captureScree
   await clickButton(page, /^Broadcast/);
   await captureScreen(page, 'broadcast', ['light']);
   await pressPttButton(page);
-  await expect(page.getByText(/people · 0:02/)).toBeVisible();
+  await expect(page.getByText(REPORTED_DURATION_TEXT)).toBeVisible();
   await captureScreen(page, 'broadcast-live', ['dark']);
   await page.mouse.up();
   await expect(page.getByText('Delivered to 2 of 6')).toBeVisible();

@@ -27,7 +27,7 @@ test('acceptance check 7: Broadcast is locked with an explanation, until the pla
   await users[0].patch(`/orgs/${org.id}`, { plan: 'premium' });
   await page.getByRole('button', { name: /^Broadcast Talk to every channel/ }).click();
 
-  await waitForPttLabel(page, 'Hold to talk');
+  await waitForPttLabel(page, 'Hold to broadcast');
 });
 
 test('acceptance check 8: three channels hear a 5 s broadcast, and an offline member gets a push', async ({
@@ -51,7 +51,7 @@ test('acceptance check 8: three channels hear a 5 s broadcast, and an offline me
   }
   const senderPage = await openApp({ user: sender, path: '/admin', recordAudio: true });
   await senderPage.getByRole('button', { name: /^Broadcast/ }).click();
-  await waitForPttLabel(senderPage, 'Hold to talk');
+  await waitForPttLabel(senderPage, 'Hold to broadcast');
 
   await pressPttButton(senderPage);
   for (const page of listenerPages)

@@ -12,6 +12,7 @@ import { useIsWide } from '~/hooks/use-is-wide';
 import { useRadio } from '~/hooks/use-radio';
 import { useRadioEvent } from '~/hooks/use-radio-event';
 import { useRadioTopic } from '~/hooks/use-radio-topic';
+import { useSettings } from '~/hooks/use-settings';
 import { BROADCAST_KEY } from '~/realtime/radio-state';
 
 const MAX_BUTTON_SIZE = 200;
@@ -22,7 +23,10 @@ export function BroadcastPane() {
   const { radio } = useRuntime();
   const { height } = useWindowDimensions();
   const isWide = useIsWide();
-  const view = usePttView(BROADCAST_KEY);
+  const { talkMode } = useSettings();
+  const pttView = usePttView(BROADCAST_KEY);
+  const idleLabel = talkMode === 'toggle' ? t('broadcast.tap') : t('broadcast.hold');
+  const view = pttView.state === 'idle' ? { ...pttView, label: idleLabel } : pttView;
   const listenerCount = useRadio(({ onlineMembers }) =>
     onlineMembers ? Math.max(0, onlineMembers.length - 1) : undefined,
   );

@@ -24,15 +24,16 @@ export function MemberRoster({ dashboard, listHeader, renderScrollComponent, onS
     [members, searchText],
   );
   const rows = matchingIds ? entries.filter(({ userId }) => matchingIds.has(userId)) : entries;
-  const emptyState = searchText ? (
-    <EmptyState icon="search" title={t('admin.members.noMatch')} hint={t('admin.members.noMatchHint')} />
-  ) : (
-    <EmptyState
-      icon="users"
-      title={t('dispatch.members.emptyChannel')}
-      hint={t('dispatch.members.emptyChannelHint')}
-    />
-  );
+  const emptyState =
+    entries.length > 0 ? (
+      <EmptyState icon="search" title={t('admin.members.noMatch')} hint={t('admin.members.noMatchHint')} />
+    ) : (
+      <EmptyState
+        icon="users"
+        title={t('dispatch.members.emptyChannel')}
+        hint={t('dispatch.members.emptyChannelHint')}
+      />
+    );
 
   return (
     <View className="flex-1">

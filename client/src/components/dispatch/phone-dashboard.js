@@ -10,6 +10,7 @@ import { PAGE_PADDING } from '~/constants/theme';
 import { useDashboard } from '~/hooks/use-dashboard';
 
 const COLLAPSED_HEIGHT = 56;
+const PEEK_INDEX = 1;
 const PEEK_HEIGHT_SHARE = 0.36;
 
 /** The full-screen map, with the members in a bottom sheet and PTT under it. */
@@ -17,9 +18,9 @@ export function PhoneDashboard() {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const dashboard = useDashboard();
-  const [chosenIndex, setChosenIndex] = useState(1);
+  const [chosenIndex, setChosenIndex] = useState(PEEK_INDEX);
   const restingHeights = [COLLAPSED_HEIGHT, Math.round(height * PEEK_HEIGHT_SHARE)];
-  // The selected member's card takes the sheet's place.
+  // The selected member's card replaces the sheet, which returns when the card closes.
   const snapIndex = dashboard.selectedEntry ? 0 : chosenIndex;
 
   function handleSnap(index) {
@@ -35,7 +36,7 @@ export function PhoneDashboard() {
           hasBackButton
           dashboard={dashboard}
           topInset={insets.top}
-          bottomInset={restingHeights[Math.min(snapIndex, 1)]}
+          bottomInset={restingHeights[Math.min(snapIndex, PEEK_INDEX)]}
         />
         <RosterSheet
           dashboard={dashboard}

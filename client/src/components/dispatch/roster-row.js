@@ -15,7 +15,8 @@ import { areEntryPropsEqual } from '~/location/member-status';
 import { BROADCAST_KEY } from '~/realtime/radio-state';
 
 function getStatus(entry, { t, format, speakingChannel }) {
-  const text = format.formatRowStatus(entry);
+  // The row shows a low battery as its level.
+  const text = format.formatRowStatus(entry.isLowBattery ? { ...entry, staleReason: null } : entry);
   if (entry.isSos)
     return { tone: 'danger', text: entry.fix ? text : t('dispatch.members.sosWithoutPosition') };
   if (entry.speakingKey === BROADCAST_KEY)
@@ -63,20 +64,18 @@ export const RosterRow = memo(function RosterRow({ entry, isSelected, onSelect }
       >
         <Avatar userId={userId} name={name} photoUrl={member.photoUrl} size={38} isOnline={entry.isOnline} />
         <View className="flex-1">
-          <View className="flex-row items-center gap-1.5">
-            <Text variant="label" numberOfLines={1} className="flex-1">
-              {name}
-            </Text>
-            {battery ? (
-              <Text variant="small" tone={entry.isLowBattery ? 'warning' : 'muted'}>
-                {battery}
-              </Text>
-            ) : null}
-          </View>
+          <Text variant="label" numberOfLines={1}>
+            {name}
+          </Text>
           <Text variant="small" tone={status.tone} numberOfLines={2}>
             {status.text}
           </Text>
         </View>
+        {battery ? (
+          <Text variant="small" tone={entry.isLowBattery ? 'warning' : 'muted'}>
+            {battery}
+          </Text>
+        ) : null}
       </Container>
       {isOwn ? (
         <View className="w-[88px] items-center">
