@@ -1,5 +1,6 @@
 import { uploadFixes } from '../support/location-fixes.js';
 import { ALL_VARIANTS, expect, test as base } from '../support/scene-fixtures.js';
+import { postAlert } from '../support/sos-screen.js';
 import { enableAudio, pressPttButton, waitForPttLabel } from '../support/talk-screen.js';
 import { VIEWPORTS } from '../support/viewports.js';
 
@@ -71,10 +72,18 @@ test('console', async ({ team, openOnYard, joinChannel, captureScreen }) => {
   const speaker = await joinChannel(luis, yard);
   await Promise.all([joinChannel(amir, north), joinChannel(tara, north), joinChannel(sam, south)]);
   const page = await openOnYard(maya, '/admin', { viewport: VIEWPORTS.desktop });
+  const alert = await postAlert(sam, { note: 'Came off at the roundabout, leg hurts', channelKey: south.id });
+  await clickButton(page, 'Minimise');
   const stopTransmission = await speaker.startTransmission(yard.id);
   await expect(page.getByText('Talking on Yard')).toBeVisible();
   await captureScreen(page, 'console', DESKTOP_VARIANTS);
   await stopTransmission();
+  await page.goto('/dashboard');
+  await clickButton(page, 'Minimise');
+  await captureScreen(page, 'dashboard-sos', ['light']);
+  await maya.post(`${alert.path}/acknowledge`);
+  await maya.post(`${alert.path}/resolve`);
+  await page.goto('/admin');
 
   await clickButton(page, /^Luis Bravo, 42 km\/h/);
   await expect(page.getByText('Show trail')).toBeVisible();
@@ -119,6 +128,8 @@ test('phone dashboard', async ({ team, openOnYard, joinChannel, captureScreen, c
   await clickButton(page, /^Luis Bravo, 42 km\/h/);
   await expect(page.getByText('Show trail')).toBeVisible();
   await captureScreen(page, 'dashboard-member', ['light', 'narrow']);
+  await clickButton(page, 'Close');
+  await page.getByRole('searchbox').clear();
   await clickButton(page, /^Filter by channel/);
   await captureScreen(page, 'filter', ['dark']);
   await page.getByRole('radio', { name: 'Workshop' }).click();
@@ -190,15 +201,18 @@ test('scan', async ({ team, openOnYard, joinChannel, captureScreen }) => {
   await captureScreen(page, 'scan-channels', ['light', 'narrow']);
 });
 
-test('free plan', async ({ team: { maya, yard }, openOnYard, captureScreen }) => {
+test('free plan', async ({ team: { maya, luis, yard }, openOnYard, captureScreen }) => {
   await maya.patch(`/orgs/${maya.orgId}`, { plan: 'free' });
   const page = await openOnYard(maya, '/admin');
   await captureScreen(page, 'locked-hub', ALL_VARIANTS);
   await clickButton(page, 'Broadcast, needs Premium');
   await captureScreen(page, 'locked-broadcast', ['light']);
   await page.goto('/dashboard');
-  await expect(page.getByText('Dashboard, needs Premium')).toBeVisible();
+  await expect(page.getByText('The dashboard needs Premium')).toBeVisible();
   await captureScreen(page, 'locked-dashboard', ['dark']);
+  await page.goto(`/members/${luis.id}`);
+  await expect(page.getByRole('button', { name: 'Admin call, needs Premium' })).toBeVisible();
+  await captureScreen(page, 'locked-member', ['light']);
   await page.goto(`/channels/${yard.id}`);
   await expect(page.getByRole('button', { name: 'Scan, needs Premium' })).toBeVisible();
   await captureScreen(page, 'locked-scan', ['light']);

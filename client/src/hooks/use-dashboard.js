@@ -3,11 +3,9 @@ import { useMemo } from 'react';
 
 import { useChannels } from '~/api/channels';
 import { useOrganisation } from '~/api/organisations';
-import { useRuntime } from '~/contexts/runtime-context';
 import { getDashboardEntries } from '~/dispatch/dashboard-entries';
 import { useMemberLocations } from '~/hooks/use-member-locations';
 import { useRadio } from '~/hooks/use-radio';
-import { useSosAlerts } from '~/hooks/use-sos-alerts';
 import { BROADCAST_KEY } from '~/realtime/radio-state';
 
 const selectMember = (userId) => router.setParams({ userId: userId ?? undefined });
@@ -15,11 +13,9 @@ const setChannelFilter = (channelId) => router.setParams({ channel: channelId ??
 
 /** Returns the dashboard's live entries. The filter and the selection are route parameters. */
 export function useDashboard() {
-  const { clock } = useRuntime().adapters;
   const { id: orgId } = useOrganisation();
   const params = useLocalSearchParams();
   const { query, entries: allEntries } = useMemberLocations(orgId);
-  const alerts = useSosAlerts(orgId);
   const overview = useRadio((snapshot) => snapshot.overview);
   const broadcasterId = useRadio(({ floors }) => floors[BROADCAST_KEY]?.holderId);
   const filterChannel = useChannels(orgId).data?.find(({ id }) => id === params.channel);
@@ -30,13 +26,13 @@ export function useDashboard() {
       ...Object.values(overview).map(({ holderId, channelKey }) => [holderId, channelKey]),
       [broadcasterId, BROADCAST_KEY],
     ]);
-    return getDashboardEntries(allEntries, { alerts, speakingKeysByUserId, channelId, nowMs: clock.now() });
-  }, [allEntries, alerts, overview, broadcasterId, channelId, clock]);
+    return getDashboardEntries(allEntries, { speakingKeysByUserId, channelId });
+  }, [allEntries, overview, broadcasterId, channelId]);
 
   return {
     query,
     entries,
-    hasAlerts: alerts.length > 0,
+    hasAlerts: entries.some(({ isSos }) => isSos),
     filterChannel,
     setChannelFilter,
     selectedEntry: entries.find(({ userId, fix }) => fix && userId === params.userId),

@@ -7,6 +7,7 @@ import { buildChannel, buildMember, buildOrganisation, CHANNEL_ID, USER_ID } fro
 import { pressButton, typeInto } from '../helpers/interactions';
 import { buildLatestFix, SERVER_TIME } from '../helpers/location-fixtures';
 import { layOutMap } from '../helpers/map';
+import { renderApp } from '../helpers/render-app';
 import { renderOnChannel } from '../helpers/talk-driver';
 
 // The library's own mock lacks this hook. Without a scroll component, FlashList uses its default.
@@ -155,8 +156,19 @@ test('a downgrade replaces the dashboard with its explanation', async () => {
 
   await replaceOrganisation(driver, buildOrganisation({ plan: 'free' }));
 
-  expect(await screen.findByText('Dashboard, needs Premium')).toBeOnTheScreen();
+  expect(await screen.findByText('The dashboard needs Premium')).toBeOnTheScreen();
   expect(screen.queryByTestId('roster-row')).toBeNull();
+});
+
+test.each([
+  ['Admin call', /^An admin call rings one member/],
+  ['Move to channel', /^Switch a member to another channel/],
+])("on the free plan a member's page shows %s locked", async (feature, explanation) => {
+  await renderApp({ url: '/members/u_luis', organisation: buildOrganisation({ plan: 'free' }) });
+
+  await pressButton(`${feature}, needs Premium`);
+
+  expect(screen.getByText(explanation)).toBeOnTheScreen();
 });
 
 test('from 1200 wide the Admin tab is the console, whose list selects a channel in place', async () => {

@@ -6,6 +6,7 @@ import { useChangeRole, useRemoveMember } from '~/api/members';
 import { useOrganisation } from '~/api/organisations';
 import { Avatar } from '~/components/avatar';
 import { Card } from '~/components/card';
+import { MemberDispatchSection } from '~/components/dispatch/member-dispatch-section';
 import { MutationDialog } from '~/components/mutation-dialog';
 import { Section } from '~/components/section';
 import { SettingsRow } from '~/components/settings-row';
@@ -50,6 +51,7 @@ export function MemberDetails({ member }) {
           }
         />
       </Section>
+      <MemberDispatchSection member={member} />
       {privateChannels.length > 0 ? (
         <Section
           title={t('admin.member.privateChannels')}

@@ -62,12 +62,14 @@ export function ChannelRow({ channel, isSelected, isScanned, nowMs, onPress }) {
       subtitle={speakerId ? speakingIndicator : (missedIndicator ?? activityText)}
       badge={isScanned ? <Badge label={t('channels.scan')} /> : null}
       trailing={
-        <View className="flex-row items-center gap-1">
-          <Icon name="users" size={14} tone="muted" />
-          <Text variant="caption" tone="muted">
-            {onlineCount}
-          </Text>
-        </View>
+        missedCount > 0 ? null : (
+          <View className="flex-row items-center gap-1">
+            <Icon name="users" size={14} tone="muted" />
+            <Text variant="caption" tone="muted">
+              {onlineCount}
+            </Text>
+          </View>
+        )
       }
       actions={missedCount > 0 ? <MissedSpeechButton channel={channel} /> : null}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}

@@ -27,7 +27,7 @@ export function DashboardScreen() {
       >
         <EmptyState
           icon="lock"
-          title={t('ui.locked.label', { feature: t('dispatch.dashboard.title') })}
+          title={t('dispatch.dashboard.lockedTitle')}
           hint={t('dispatch.dashboard.locked')}
         />
       </Screen>
