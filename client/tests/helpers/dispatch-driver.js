@@ -1,7 +1,7 @@
 import { buildPacket } from '../fakes/codec';
 import { GRANTED_AT_MS, runInAct, SPEAKER_ID } from './talk-driver';
 
-/** Grants `channelKey` to another member and sends one frame. Resolves to a function that ends the speech. */
+/** Grants `channelKey` to another member and sends 400 ms. Resolves to a function that ends the speech. */
 export async function startSpeechOn(
   { adapters, receiveEvent },
   channelKey,
@@ -10,7 +10,9 @@ export async function startSpeechOn(
   const stream = { channelKey, streamId, holderId: SPEAKER_ID };
   const kind = channelKey === 'broadcast' ? 'broadcast' : 'normal';
   await receiveEvent({ ...stream, type: 'floor.granted', kind, grantedAt: GRANTED_AT_MS, ...fields });
-  await runInAct(() => adapters.socket.current.receiveAudio({ streamId, seq: 0, packets: [buildPacket()] }));
+  const packets = Array(5).fill(buildPacket());
+  for (const seq of [0, 5, 10, 15])
+    await runInAct(() => adapters.socket.current.receiveAudio({ streamId, seq, packets }));
   return () => receiveEvent({ ...stream, type: 'floor.released', reason: 'released' });
 }
 
