@@ -4,19 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteAccount, useExportData, useMe } from '~/api/me';
 import { useOrganisations } from '~/api/organisations';
+import { SignOutRow } from '~/components/account/sign-out-row';
 import { Banner } from '~/components/banner';
 import { Header } from '~/components/header';
 import { Screen } from '~/components/screen';
 import { Section } from '~/components/section';
 import { SettingsRow } from '~/components/settings-row';
 import { TypedConfirmationDialog } from '~/components/typed-confirmation-dialog';
-import { useRuntime } from '~/contexts/runtime-context';
 import { useErrorToast } from '~/hooks/use-error-toast';
 import { isOwner } from '~/utils/permissions';
 
 export default function AccountScreen() {
   const { t } = useTranslation();
-  const { session } = useRuntime();
   const showErrorToast = useErrorToast();
   const { data: user } = useMe();
   const ownedOrganisations = useOrganisations().data?.filter(isOwner) ?? [];
@@ -28,7 +27,7 @@ export default function AccountScreen() {
     <Screen header={<Header title={t('account.title')} subtitle={user?.email} backHref="/settings" />}>
       <Section>
         <SettingsRow icon="user" label={t('account.profile.title')} onPress={() => router.push('/profile')} />
-        <SettingsRow icon="log-out" label={t('account.signOut')} onPress={session.signOut} />
+        <SignOutRow />
       </Section>
       <Section title={t('account.data.title')}>
         <SettingsRow icon="shield" label={t('privacy.title')} onPress={() => router.push('/privacy')} />

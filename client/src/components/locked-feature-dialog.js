@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '~/components/banner';
 import { Button } from '~/components/button';
 import { Dialog } from '~/components/dialog';
+import { PlanNotice } from '~/components/plan-notice';
 
 /** Explains a premium feature and who can change the plan. `children` are alternatives to the feature. */
 export function LockedFeatureDialog({ isOpen, onClose, title, description, children }) {
@@ -10,7 +10,7 @@ export function LockedFeatureDialog({ isOpen, onClose, title, description, child
 
   return (
     <Dialog isOpen={isOpen} onClose={onClose} icon="lock" title={title} message={description}>
-      <Banner tone="accent" icon="star" message={t('ui.locked.planHint')} />
+      <PlanNotice onNavigate={onClose} />
       {children}
       <Button label={t('ui.locked.dismiss')} variant={children ? 'secondary' : 'primary'} onPress={onClose} />
     </Dialog>

@@ -10,14 +10,15 @@ import { FLOATING_SHADOW } from '~/constants/theme';
 const TOAST_DURATION_MS = 4000;
 
 const TONE_APPEARANCES = {
-  info: { icon: 'info', tone: 'accent' },
-  success: { icon: 'check', tone: 'receiving' },
-  warning: { icon: 'alert-triangle', tone: 'warning' },
-  error: { icon: 'alert-circle', tone: 'danger' },
+  info: { icon: 'info', tone: 'accent', borderClass: 'border-accent' },
+  success: { icon: 'check', tone: 'receiving', borderClass: 'border-receiving' },
+  warning: { icon: 'alert-triangle', tone: 'warning', borderClass: 'border-warning' },
+  error: { icon: 'alert-circle', tone: 'danger', borderClass: 'border-danger' },
 };
 
 /** One toast. Calls `onDismiss(id)` after four seconds, or on a press. */
 export function Toast({ id, message, tone = 'info', onDismiss }) {
+  const { borderClass, ...tileProps } = TONE_APPEARANCES[tone];
   const progress = useSharedValue(0);
   const entryStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -35,10 +36,10 @@ export function Toast({ id, message, tone = 'info', onDismiss }) {
     <Animated.View style={entryStyle}>
       <Touchable
         onPress={() => onDismiss(id)}
-        className="flex-row items-center gap-3 rounded-[20px] border border-line bg-bar py-2.5 pe-4 ps-2.5"
+        className={`flex-row items-center gap-3 rounded-[20px] border-[1.5px] bg-bar py-2.5 pe-4 ps-2.5 ${borderClass}`}
         style={FLOATING_SHADOW}
       >
-        <IconTile {...TONE_APPEARANCES[tone]} size={36} isRound />
+        <IconTile {...tileProps} size={36} isRound />
         <Text variant="label" role="alert" className="flex-1">
           {message}
         </Text>

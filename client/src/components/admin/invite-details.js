@@ -53,6 +53,9 @@ export function InviteDetails({ invite }) {
         <Banner tone="accent" icon="mail" message={t('admin.invite.emailed', { email: invite.email })} />
       ) : null}
       <Card className="items-center gap-2 p-5">
+        <Text variant="callout" className="pb-1 text-center">
+          {t('admin.invite.instructions')}
+        </Text>
         <View
           role="img"
           accessible
@@ -77,7 +80,7 @@ export function InviteDetails({ invite }) {
       ) : null}
       <View className="flex-row flex-wrap gap-2">
         <Button
-          variant="secondary"
+          variant={sharing.canShareText() ? 'secondary' : 'primary'}
           icon="link"
           label={t('admin.invite.copyLink')}
           onPress={() => copyText(invite.url)}

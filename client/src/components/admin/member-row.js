@@ -6,14 +6,21 @@ import { ListRow } from '~/components/list-row';
 import { useRoleLabels } from '~/hooks/use-role-labels';
 import { useSession } from '~/hooks/use-session';
 
-/** A member with their role and callsign. The other props go to ListRow. */
-export function MemberRow({ member, ...props }) {
+/** A member with their role, callsign and optional presence dot. The other props go to ListRow. */
+export function MemberRow({ member, isOnline, ...props }) {
   const { t } = useTranslation();
   const { userId } = useSession();
   const roleLabels = useRoleLabels();
   return (
     <ListRow
-      leading={<Avatar userId={member.userId} name={member.displayName} photoUrl={member.photoUrl} />}
+      leading={
+        <Avatar
+          userId={member.userId}
+          name={member.displayName}
+          photoUrl={member.photoUrl}
+          isOnline={isOnline}
+        />
+      }
       title={member.displayName ?? t('admin.members.unnamed')}
       subtitle={[roleLabels[member.role], member.callsign].filter(Boolean).join(' · ')}
       badge={member.userId === userId ? <Badge label={t('admin.members.you')} /> : null}

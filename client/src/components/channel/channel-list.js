@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useChannels } from '~/api/channels';
@@ -7,13 +8,15 @@ import { useOrganisation } from '~/api/organisations';
 import { Banner } from '~/components/banner';
 import { EmptyState } from '~/components/empty-state';
 import { QueryState } from '~/components/query-state';
-import { RowList } from '~/components/row-list';
+import { useIsSoleMember } from '~/hooks/use-is-sole-member';
 import { useNow } from '~/hooks/use-now';
 import { useScan } from '~/hooks/use-scan';
 import { getSelectedChannelId } from '~/redux/settings-slice';
 import { canCreateChannel } from '~/utils/permissions';
 
 import { ChannelRow } from './channel-row';
+import { InvitePrompt } from './invite-prompt';
+import { SearchableChannelList } from './searchable-channel-list';
 
 const AGE_REFRESH_INTERVAL_MS = 30_000;
 
@@ -28,6 +31,7 @@ export function ChannelList({ onSelect }) {
   const { scannedIds } = useScan();
   const nowMs = useNow(AGE_REFRESH_INTERVAL_MS);
   const canCreate = canCreateChannel(organisation);
+  const isSoleMember = useIsSoleMember();
 
   const emptyState = (
     <EmptyState
@@ -38,16 +42,19 @@ export function ChannelList({ onSelect }) {
       onAction={canCreate ? openNewChannel : undefined}
     />
   );
+  const footer = (
+    <View className="gap-1.5">
+      {selectedChannelId ? null : <Banner tone="accent" message={t('channels.noSelection')} />}
+      {isSoleMember ? <InvitePrompt /> : null}
+    </View>
+  );
 
   return (
     <QueryState query={channelsQuery} isEmpty={(channels) => channels.length === 0} empty={emptyState}>
       {(channels) => (
-        <RowList
-          data={channels}
-          ListFooterComponent={
-            selectedChannelId ? null : <Banner tone="accent" message={t('channels.noSelection')} />
-          }
-          keyExtractor={({ id }) => id}
+        <SearchableChannelList
+          channels={channels}
+          ListFooterComponent={footer}
           renderRow={(channel) => (
             <ChannelRow
               channel={channel}

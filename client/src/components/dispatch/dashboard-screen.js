@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useOrganisation } from '~/api/organisations';
-import { Banner } from '~/components/banner';
 import { DispatchConsole } from '~/components/dispatch/dispatch-console';
 import { PhoneDashboard } from '~/components/dispatch/phone-dashboard';
 import { WideDashboard } from '~/components/dispatch/wide-dashboard';
 import { EmptyState } from '~/components/empty-state';
 import { Header } from '~/components/header';
+import { PlanNotice } from '~/components/plan-notice';
 import { Screen } from '~/components/screen';
 import { useHasConsole } from '~/hooks/use-has-console';
 import { useIsWide } from '~/hooks/use-is-wide';
@@ -23,7 +23,7 @@ export function DashboardScreen() {
     return (
       <Screen
         header={<Header title={t('dispatch.dashboard.title')} backHref="/admin" />}
-        footer={<Banner tone="accent" icon="star" message={t('ui.locked.planHint')} />}
+        footer={<PlanNotice />}
       >
         <EmptyState
           icon="lock"

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { useRequestSignInCode, useSignIn } from '~/api/auth';
@@ -6,6 +7,7 @@ import { createSignInCodeRule } from '~/api/field-rules';
 import { Button } from '~/components/button';
 import { FormError } from '~/components/form-error';
 import { FormInput } from '~/components/form-input';
+import { HaloIcon } from '~/components/halo-icon';
 import { Header } from '~/components/header';
 import { Screen } from '~/components/screen';
 import { Text } from '~/components/text';
@@ -36,9 +38,12 @@ export function CodeStep({ email, onBack }) {
 
   return (
     <Screen header={<Header title={t('signIn.code.title')} onBack={onBack} />}>
-      <Text tone="muted" className="px-1 pb-2">
-        {t('signIn.code.sentTo', { email })}
-      </Text>
+      <View className="items-center gap-3 px-4 pb-2">
+        <HaloIcon name="mail" />
+        <Text tone="muted" className="text-center">
+          {t('signIn.code.sentTo', { email })}
+        </Text>
+      </View>
       <FormInput
         control={form.control}
         name="code"

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useChannels } from '~/api/channels';
 import { useOrganisation } from '~/api/organisations';
 import { Badge } from '~/components/badge';
+import { SearchableChannelList } from '~/components/channel/searchable-channel-list';
 import { EmptyState } from '~/components/empty-state';
 import { Header } from '~/components/header';
 import { Icon } from '~/components/icon';
 import { IconButton } from '~/components/icon-button';
 import { ListRow } from '~/components/list-row';
 import { QueryState } from '~/components/query-state';
-import { RowList } from '~/components/row-list';
 import { Screen } from '~/components/screen';
 
 const openNewChannel = () => router.push('/new-channel');
@@ -48,7 +48,7 @@ export default function ManageChannelsScreen() {
   return (
     <Screen scroll={false} header={header}>
       <QueryState query={channelsQuery} isEmpty={(channels) => channels.length === 0} empty={emptyState}>
-        {(channels) => <RowList data={channels} keyExtractor={({ id }) => id} renderRow={renderRow} />}
+        {(channels) => <SearchableChannelList channels={channels} renderRow={renderRow} />}
       </QueryState>
     </Screen>
   );

@@ -13,12 +13,14 @@ import { QueryState } from '~/components/query-state';
 import { RowList } from '~/components/row-list';
 import { Screen } from '~/components/screen';
 import { SearchField } from '~/components/search-field';
+import { useOnlineUserIds } from '~/hooks/use-online-user-ids';
 import { filterMembers } from '~/utils/filter-members';
 
 export default function MembersScreen() {
   const { t } = useTranslation();
   const organisation = useOrganisation();
   const membersQuery = useMembers(organisation.id);
+  const onlineUserIds = useOnlineUserIds();
   const [searchText, setSearchText] = useState('');
   const matches = filterMembers(membersQuery.data ?? [], searchText);
 
@@ -58,6 +60,7 @@ export default function MembersScreen() {
             renderRow={(member) => (
               <MemberRow
                 member={member}
+                isOnline={onlineUserIds?.has(member.userId)}
                 trailing={<Icon name="chevron-right" size={18} tone="muted" />}
                 onPress={() => router.push(`/members/${member.userId}`)}
               />
