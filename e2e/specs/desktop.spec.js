@@ -1,9 +1,11 @@
 import { expect, test } from '../support/fixtures.js';
+import { postAlert } from '../support/sos-screen.js';
 import { enableAudio, pressPttButton, waitForPttLabel } from '../support/talk-screen.js';
 import { VIEWPORTS } from '../support/viewports.js';
 
 async function openDesktop({ api, openApp }, { getPath = () => '/', settings, ...options } = {}) {
   const { org, users, channels } = await api.createTeam({
+    plan: 'premium',
     users: [{ displayName: 'Maya Okafor' }, { displayName: 'Luis Bravo' }],
     channels: [{ name: 'Yard' }, { name: 'North route' }],
   });
@@ -74,6 +76,15 @@ test('the tab title names the speaker', async ({ api, openApp, connectSocket }) 
   await socket.startTransmission(channels[0].id);
 
   await expect(page).toHaveTitle('Luis Bravo is talking · Push Talk Walkie');
+});
+
+test('the tab title counts open alerts', async ({ api, openApp }) => {
+  const { page, users } = await openDesktop({ api, openApp });
+  await enableAudio(page);
+
+  await postAlert(users[1]);
+
+  await expect(page).toHaveTitle('1 SOS · Yard · Push Talk Walkie');
 });
 
 test('talking opens the chosen microphone', async ({ api, openApp }) => {

@@ -30,6 +30,7 @@ export async function createTestRuntime({
   adapters.http.setRoutes({
     'POST /auth/refresh': { token: TOKEN },
     'POST /devices': null,
+    'PUT /me/language': null,
     'GET /orgs/:orgId/direct-sessions': { items: [], unseenMissedCount: 0 },
     'GET /me': user,
     'GET /me/sos-alerts': { items: [] },

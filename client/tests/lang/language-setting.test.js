@@ -9,7 +9,7 @@ const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
 async function startRuntime({ languageCodes, ...options } = {}) {
   const adapters = { locale: createFakeLocale({ languageCodes }) };
-  const result = await createTestRuntime({ adapters, routes: { 'PUT /me/language': null }, ...options });
+  const result = await createTestRuntime({ adapters, ...options });
   await flushPromises();
   const getSavedLanguages = () =>
     result.http.getRequests('PUT /me/language').map(({ body }) => body.language);

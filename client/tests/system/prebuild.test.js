@@ -47,6 +47,15 @@ beforeAll(async () => {
 
 afterAll(() => fs.rmSync(projectDirectory, { recursive: true }));
 
+test('each language has the permission texts of Info.plist', () => {
+  const permissionKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+
+  for (const language of ['es', 'fr', 'ar']) {
+    const strings = readProjectFile(`ios/PushTalkWalkie/Supporting/${language}.lproj/InfoPlist.strings`);
+    expect(permissionKeys.filter((key) => !strings.includes(key))).toEqual([]);
+  }
+});
+
 describe('Android project', () => {
   test.each([
     'RECORD_AUDIO',
