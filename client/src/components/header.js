@@ -25,6 +25,7 @@ export function Header({ title, subtitle, size = 'regular', backHref, onBack, ch
       ) : null}
       <View className={`flex-1 ${hasBackButton ? '' : 'ps-1'}`}>
         <Text
+          maxFontSizeMultiplier={size === 'large' ? 1.25 : 1.4}
           variant={size === 'large' ? 'display' : 'title'}
           role="heading"
           aria-level={1}
@@ -33,7 +34,7 @@ export function Header({ title, subtitle, size = 'regular', backHref, onBack, ch
           {title}
         </Text>
         {typeof subtitle === 'string' ? (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
+          <Text maxFontSizeMultiplier={1.4} variant="caption" tone="muted" numberOfLines={1}>
             {subtitle}
           </Text>
         ) : (

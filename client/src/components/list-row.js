@@ -1,8 +1,10 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconTile } from '~/components/icon-tile';
 import { Text } from '~/components/text';
 import { Touchable } from '~/components/touchable';
+
+const LARGE_FONT_SCALE = 1.3;
 
 /** A list item on its own card. `actions` are outside the pressable area, so that buttons never nest. */
 export function ListRow({
@@ -19,6 +21,7 @@ export function ListRow({
   ...props
 }) {
   const Container = onPress ? Touchable : View;
+  const lineCount = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? 2 : 1;
 
   return (
     <View
@@ -33,13 +36,13 @@ export function ListRow({
         {icon ? <IconTile icon={icon} /> : leading}
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-2">
-            <Text variant="heading" numberOfLines={1} className="shrink">
+            <Text variant="heading" numberOfLines={lineCount} className="shrink">
               {title}
             </Text>
             {badge}
           </View>
           {typeof subtitle === 'string' ? (
-            <Text variant="caption" tone="muted" numberOfLines={1}>
+            <Text variant="caption" tone="muted" numberOfLines={lineCount}>
               {subtitle}
             </Text>
           ) : (

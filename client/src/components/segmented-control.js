@@ -20,7 +20,12 @@ export function SegmentedControl({ options, value, onChange, label }) {
             <View
               className={`grow items-center justify-center rounded-[10px] px-2 ${isSelected ? 'bg-card' : 'bg-page'}`}
             >
-              <Text variant="label" tone={isSelected ? 'default' : 'muted'} numberOfLines={1}>
+              <Text
+                maxFontSizeMultiplier={1.4}
+                variant="label"
+                tone={isSelected ? 'default' : 'muted'}
+                numberOfLines={1}
+              >
                 {option.label}
               </Text>
             </View>

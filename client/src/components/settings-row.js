@@ -27,16 +27,16 @@ export function SettingsRow({ icon, label, description, value, tone, trailing, o
         ) : null}
       </View>
       {value ? (
-        <Text
-          variant="callout"
-          tone="muted"
-          numberOfLines={1}
-          className={`max-w-[40%] ${onPress ? '-me-1.5' : ''}`}
-        >
+        <Text variant="callout" tone="muted" numberOfLines={1} className="max-w-[40%]">
           {value}
         </Text>
       ) : null}
-      {trailing ?? (onPress ? <Icon name="chevron-right" size={18} tone="muted" /> : null)}
+      {trailing ??
+        (onPress ? (
+          <View className="-ms-1.5">
+            <Icon name="chevron-right" size={18} tone="muted" />
+          </View>
+        ) : null)}
     </Container>
   );
 }

@@ -2,6 +2,7 @@ import { Text as NativeText } from 'react-native';
 
 import { useLayoutDirection } from '~/contexts/direction-context';
 import { useStartAlignment } from '~/hooks/use-start-alignment';
+import { markMixedText } from '~/utils/bidi';
 
 const VARIANT_CLASSES = {
   display: 'text-[24px] leading-[30px] font-bold',
@@ -27,16 +28,19 @@ const TONE_CLASSES = {
 };
 
 /** Text in one of the theme's sizes (`variant`) and colours (`tone`). */
-export function Text({ variant = 'body', tone = 'default', className = '', ...props }) {
+export function Text({ variant = 'body', tone = 'default', className = '', children, ...props }) {
   const alignment = useStartAlignment(className);
+  const isRightToLeft = useLayoutDirection() === 'rtl';
   // Letter spacing breaks the joins of Arabic script.
-  const tracking = useLayoutDirection() === 'ltr' && variant === 'overline' ? 'tracking-[0.5px]' : '';
+  const tracking = !isRightToLeft && variant === 'overline' ? 'tracking-[0.5px]' : '';
 
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${alignment} ${tracking} ${className}`}
       {...props}
-    />
+    >
+      {isRightToLeft && typeof children === 'string' ? markMixedText(children) : children}
+    </NativeText>
   );
 }

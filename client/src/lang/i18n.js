@@ -2,8 +2,8 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { FALLBACK_LANGUAGE, LANGUAGES } from '~/constants/languages';
+import { isolateValue, markDirection } from '~/utils/bidi';
 
-import { isolateValue, markDirection } from './bidi';
 import * as en from './en';
 
 /** Creates an i18next instance in English. `followLanguageSetting` loads and selects other languages. */

@@ -4,7 +4,9 @@ import { AVATAR_COLORS } from '~/constants/theme';
 export function getInitials(name) {
   const words = (name ?? '').split(/\s+/).filter(Boolean);
   const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : words;
-  return outerWords.map((word) => Array.from(word)[0].toUpperCase()).join('');
+  const initials = outerWords.map((word) => Array.from(word)[0].toUpperCase());
+  // Without a zero-width non-joiner, two Arabic letters would join into a word.
+  return initials.join(/[\u0600-\u06ff]/.test(initials[0] ?? '') ? '\u200c' : '');
 }
 
 /** Returns a background colour that is the same for `userId` on every device. */

@@ -70,7 +70,7 @@ export function MapScreen() {
   }
 
   return (
-    <View className={`flex-1 bg-page ${isWide ? 'my-3 me-3 overflow-hidden rounded-[20px]' : ''}`}>
+    <View className={`flex-1 bg-page ${isWide ? 'm-3 overflow-hidden rounded-[20px]' : ''}`}>
       <MapCanvas
         ref={mapRef}
         entries={entries}

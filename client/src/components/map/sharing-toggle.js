@@ -34,7 +34,7 @@ export function SharingToggle({ onRequestConsent }) {
       style={FLOATING_SHADOW}
     >
       <Icon name="navigation" size={18} tone={isSharing ? 'accent' : 'muted'} />
-      <Text variant="label" numberOfLines={2} className="flex-1">
+      <Text maxFontSizeMultiplier={1.4} variant="label" numberOfLines={2} className="flex-1">
         {getStatusText()}
       </Text>
       <SwitchTrack value={sharingOn} />

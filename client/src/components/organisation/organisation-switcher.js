@@ -16,7 +16,7 @@ export function OrganisationSwitcher() {
       onPress={() => router.push('/organisations')}
       className="-mb-1.5 -mt-5 min-h-[44px] max-w-full flex-row items-center gap-1 self-start rounded-lg pb-1.5 pt-5"
     >
-      <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+      <Text maxFontSizeMultiplier={1.4} variant="caption" tone="muted" numberOfLines={1} className="shrink">
         {name}
       </Text>
       <Icon name="chevron-down" size={16} tone="muted" />

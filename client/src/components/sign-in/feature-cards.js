@@ -18,7 +18,7 @@ export function FeatureCards() {
       {features.map(({ icon, label }) => (
         <Card key={icon} className="flex-1 items-center gap-2 px-2 py-3">
           <IconTile icon={icon} size={40} />
-          <Text variant="caption" className="text-center font-semibold">
+          <Text maxFontSizeMultiplier={1.3} variant="caption" className="text-center font-semibold">
             {label}
           </Text>
         </Card>

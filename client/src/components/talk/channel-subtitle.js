@@ -14,7 +14,7 @@ export function ChannelSubtitle({ channel, onlineCount }) {
   if (parts.length === 0) return null;
 
   return (
-    <Text variant="caption" tone="muted">
+    <Text maxFontSizeMultiplier={1.4} variant="caption" tone="muted">
       {parts.join(' · ')}
     </Text>
   );

@@ -20,7 +20,7 @@ export function ChannelsSplitView() {
   if (isCovered) return null;
   return (
     <View className="flex-1 flex-row bg-page">
-      <View className="w-[42%] max-w-[380px]">
+      <View className="w-[47%] max-w-[380px]">
         <ChannelsPane />
       </View>
       {/* Both panes have page padding; the negative margin leaves one gap between them. */}

@@ -8,10 +8,16 @@ export function StatusLine({ leading, title, detail, detailTone = 'muted', trail
     <View className="min-h-[52px] flex-row items-center gap-3">
       {leading}
       <View className="flex-1">
-        <Text variant="title" numberOfLines={trailing ? 1 : 2}>
+        <Text maxFontSizeMultiplier={1.4} variant="title" numberOfLines={trailing ? 1 : 2}>
           {title}
         </Text>
-        <Text variant="caption" tone={detailTone} numberOfLines={3} style={{ fontVariant: ['tabular-nums'] }}>
+        <Text
+          maxFontSizeMultiplier={1.4}
+          variant="caption"
+          tone={detailTone}
+          numberOfLines={3}
+          style={{ fontVariant: ['tabular-nums'] }}
+        >
           {detail}
         </Text>
       </View>

@@ -28,16 +28,26 @@ export function TransmissionRow({ transmission, replay, nowMs, hasReplayColumn, 
     <View className="min-h-[44px] flex-row items-center ps-3">
       <Avatar {...speaker.avatarProps} size={32} />
       <View className="flex-1 pe-2 ps-3">
-        <Text variant="label" numberOfLines={1}>
+        <Text maxFontSizeMultiplier={1.4} variant="label" numberOfLines={1}>
           {speaker.name}
         </Text>
         {details.length > 0 ? (
-          <Text variant="small" tone={replay?.isMissed ? 'warning' : 'muted'} numberOfLines={1}>
+          <Text
+            maxFontSizeMultiplier={1.4}
+            variant="small"
+            tone={replay?.isMissed ? 'warning' : 'muted'}
+            numberOfLines={1}
+          >
             {details.join(' · ')}
           </Text>
         ) : null}
       </View>
-      <Text variant="caption" tone="muted" style={{ fontVariant: ['tabular-nums'] }}>
+      <Text
+        maxFontSizeMultiplier={1.4}
+        variant="caption"
+        tone="muted"
+        style={{ fontVariant: ['tabular-nums'] }}
+      >
         {`${time} · ${formatDuration(transmission.durationMs)}`}
       </Text>
       <View className={hasReplayColumn ? 'w-11' : 'w-4'}>

@@ -9,6 +9,11 @@ export function isolateValue(value, direction) {
   return `${FIRST_STRONG_ISOLATE}${value}${POP_DIRECTIONAL_ISOLATE}`;
 }
 
+/** Returns `text` as a right-to-left paragraph when it mixes scripts, as a callsign joined to a status does. */
+export function markMixedText(text) {
+  return RIGHT_TO_LEFT_LETTER.test(text) && /[a-z]/i.test(text) ? `${DIRECTION_MARKS.rtl}${text}` : text;
+}
+
 /** Renderers take a paragraph's direction from its first letter, so a leading value needs a mark before it. */
 export function markDirection(sentence, direction) {
   return sentence.startsWith(FIRST_STRONG_ISOLATE) ? `${DIRECTION_MARKS[direction]}${sentence}` : sentence;
