@@ -36,6 +36,6 @@ class Broker(Protocol):
         """Queue `message` for `node_id`, or for every other node. Never waits and never raises."""
 
     async def flush(self) -> None:
-        """Return once the queued messages have left this node, or have been dropped."""
+        """Wait for the queued messages to leave this node, but only briefly."""
 
     async def close(self) -> None: ...

@@ -62,14 +62,17 @@ class ProcessLock:
             command_timeout=CONNECT_TIMEOUT_S,
             server_settings=SERVER_SETTINGS,
         )
-        await connection.execute(
-            "SELECT pg_sleep_until(pg_postmaster_start_time() + make_interval(secs => $1))", min_uptime_s
-        )
         try:
+            await connection.execute(
+                "SELECT pg_sleep_until(pg_postmaster_start_time() + make_interval(secs => $1))", min_uptime_s
+            )
             await connection.execute(f"SELECT {self._lock_function}($1)", PROCESS_LOCK_ID)
-        except asyncpg.LockNotAvailableError as error:
+        except CONNECTION_ERRORS as error:
+            # An open connection must imply that the lock is held.
             connection.terminate()
-            raise DatabaseInUseError from error
+            if isinstance(error, asyncpg.LockNotAvailableError):
+                raise DatabaseInUseError from error
+            raise
 
     async def _keep_lock(self, on_loss: Callable[[], None]) -> None:
         try:

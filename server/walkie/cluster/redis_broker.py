@@ -1,12 +1,14 @@
 """A broker on Redis pub/sub: one channel for all nodes, and one for each node.
 
 Every message starts with its sender's id and gap count. The count grows whenever the sender may have lost
-messages in either direction, which tells its peers to resynchronise. An empty body is a heartbeat.
+messages in either direction, which tells its peers to resynchronise, as does a sender that they do not know.
+An empty body is a heartbeat.
 """
 
 import asyncio
 import secrets
 import struct
+from contextlib import suppress
 
 import structlog
 
@@ -16,12 +18,13 @@ from walkie.cluster.redis_client import REDIS_ERRORS, create_redis_client
 HEARTBEAT_INTERVAL_S = 0.5
 # Counted in this node's own heartbeats, so that a stall here does not make its peers look dead.
 MAX_MISSED_HEARTBEATS = 7
+START_TIMEOUT_S = 12
+FLUSH_TIMEOUT_S = 0.1
 SUBSCRIPTION_TIMEOUT_S = 4
 RECONNECT_DELAY_S = 0.25
 OUTAGE_GAP_INTERVAL_S = 5
 MAX_QUEUED_MESSAGES = 20_000
 NODE_ID_LENGTH = 16
-LOST_NODE_GAP_COUNT = -1
 
 _HEADER = struct.Struct(f">{NODE_ID_LENGTH}sQ")
 
@@ -34,6 +37,7 @@ class RedisBroker:
         self._prefix = prefix
         self._node_id = secrets.token_hex(NODE_ID_LENGTH // 2)
         self._gap_count = 0
+        self._last_error_type: str | None = None
         self._peer_gap_counts: dict[str, int] = {}
         self._missed_heartbeat_counts: dict[str, int] = {}
         self._queue: list[tuple[str, bytes]] = []
@@ -47,7 +51,7 @@ class RedisBroker:
         self._listener = listener
         loops = (self._receive_messages, self._publish_messages, self._send_heartbeats, self._report_outages)
         self._tasks = [asyncio.create_task(run_loop()) for run_loop in loops]
-        await self._subscribed.wait()
+        await asyncio.wait_for(self._subscribed.wait(), START_TIMEOUT_S)
 
     def send_message(self, message: bytes, node_id: str | None = None) -> None:
         if len(self._queue) >= MAX_QUEUED_MESSAGES:
@@ -58,9 +62,9 @@ class RedisBroker:
         self._queue_filled.set()
 
     async def flush(self) -> None:
-        if self._subscribed.is_set():
-            self._queue_filled.set()
-            await self._queue_sent.wait()
+        self._queue_filled.set()
+        with suppress(TimeoutError):
+            await asyncio.wait_for(self._queue_sent.wait(), FLUSH_TIMEOUT_S)
 
     async def close(self) -> None:
         await self.flush()
@@ -73,6 +77,7 @@ class RedisBroker:
         return f"{self._prefix}nodes:{node_id or 'all'}"
 
     async def _publish_messages(self) -> None:
+        has_dropped_messages = False
         while await self._queue_filled.wait():
             self._queue_filled.clear()
             batch, batch_sent = self._queue, self._queue_sent
@@ -83,7 +88,11 @@ class RedisBroker:
             try:
                 await pipeline.execute()
             except REDIS_ERRORS:
-                self._gap_count += 1
+                has_dropped_messages = True
+            else:
+                if batch and has_dropped_messages:
+                    has_dropped_messages = False
+                    self._report_own_gap()
             batch_sent.set()
 
     async def _receive_messages(self) -> None:
@@ -91,10 +100,10 @@ class RedisBroker:
             try:
                 await self._read_subscription()
             except REDIS_ERRORS as error:
-                if self._subscribed.is_set():
-                    logger.error("Redis connection lost", error=repr(error))
+                self._last_error_type = type(error).__name__
+            if self._subscribed.is_set():
+                logger.error("Redis connection lost", error_type=self._last_error_type)
             self._subscribed.clear()
-            self._gap_count += 1
             await asyncio.sleep(RECONNECT_DELAY_S)
 
     async def _read_subscription(self) -> None:
@@ -108,7 +117,11 @@ class RedisBroker:
                 elif item["channel"] == own_channel.encode():
                     logger.info("Redis connected", node_id=self._node_id)
                     self._subscribed.set()
-                    self._listener.handle_gap()
+                    self._report_own_gap()
+
+    def _report_own_gap(self) -> None:
+        self._gap_count += 1
+        self._listener.handle_gap()
 
     def _deliver_message(self, data: bytes) -> None:
         try:
@@ -117,7 +130,7 @@ class RedisBroker:
             if node_id == self._node_id:
                 return
             self._missed_heartbeat_counts[node_id] = 0
-            if gap_count != self._peer_gap_counts.get(node_id, 0):
+            if gap_count != self._peer_gap_counts.get(node_id):
                 self._peer_gap_counts[node_id] = gap_count
                 self._listener.handle_gap()
             if message := data[_HEADER.size :]:
@@ -137,8 +150,7 @@ class RedisBroker:
     def _forget_node(self, node_id: str) -> None:
         logger.warning("node stopped answering", node_id=node_id)
         del self._missed_heartbeat_counts[node_id]
-        # Should the node return, its first message counts as a gap.
-        self._peer_gap_counts[node_id] = LOST_NODE_GAP_COUNT
+        del self._peer_gap_counts[node_id]
         self._listener.handle_node_loss(node_id)
         # It may have died between a commit and the events of that commit.
         self._listener.handle_gap()
@@ -148,5 +160,7 @@ class RedisBroker:
         while True:
             await asyncio.sleep(OUTAGE_GAP_INTERVAL_S)
             if not self._subscribed.is_set():
-                logger.error("the server that REDIS_URL names does not answer")
+                logger.error(
+                    "the server that REDIS_URL names does not answer", error_type=self._last_error_type
+                )
                 self._listener.handle_gap()

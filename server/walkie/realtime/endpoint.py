@@ -5,6 +5,7 @@ from contextlib import suppress
 
 import structlog
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi.datastructures import Headers
 
 from walkie import metrics
 from walkie.context import AppContext
@@ -21,7 +22,6 @@ from walkie.realtime.runtime import RealtimeRuntime
 from walkie.realtime.service_events import ServiceQueue
 from walkie.realtime.uvicorn_protocol import get_relay_protocol
 from walkie.schemas.base import IDENTIFIER_PATTERN
-from walkie.services import sessions
 
 logger = structlog.get_logger()
 router = APIRouter()
@@ -38,6 +38,7 @@ async def serve_socket(websocket: WebSocket) -> None:
     writer = FrameWriter(protocol.transport, is_closing=protocol.transport.is_closing)
     try:
         connection = await _authenticate_socket(websocket, writer, context=context, realtime=realtime)
+        protocol.discard_handshake()
         async with realtime.hub.admit_connection(connection) as entry:
             services = ServiceQueue(connection, context=context, tasks=realtime.tasks)
             realtime.pending_events.queue_connection(connection)
@@ -58,18 +59,15 @@ async def _authenticate_socket(
     websocket: WebSocket, writer: FrameWriter, *, context: AppContext, realtime: RealtimeRuntime
 ) -> Connection:
     subprotocols = websocket.scope["subprotocols"]
-    token = handshake.get_token(websocket.headers.get("authorization"), subprotocols)
-    async with context.database.begin() as session:
-        user_session = await sessions.authenticate_token(
-            session, token=token, secret=context.settings.session_secret, now=context.clock.get_time()
-        )
+    token = handshake.get_token(Headers(scope=websocket.scope).get("authorization"), subprotocols)
+    claims = await realtime.authenticator.authenticate_token(token, context.settings.session_secret)
     org_id = websocket.query_params.get("orgId", "")
     if not re.fullmatch(IDENTIFIER_PATTERN, org_id):
         raise NotAMemberError("query parameter orgId must be an organisation id")
     return Connection(
         org_id=org_id,
-        user_id=user_session.user_id,
-        session_id=user_session.id,
+        user_id=claims.user_id,
+        session_id=claims.session_id,
         is_binary=BINARY_SUBPROTOCOL in subprotocols,
         writer=writer,
         close_socket=lambda error: realtime.tasks.start_task(_close_socket(websocket, writer, error)),

@@ -7,6 +7,7 @@ from walkie.adapters.clock import Clock
 from walkie.cluster.interfaces import Broker, Store
 from walkie.database import UNAVAILABLE_ERRORS, Database
 from walkie.realtime.access import OrganisationAccess, load_access
+from walkie.realtime.authenticator import Authenticator
 from walkie.realtime.direct_timeouts import DirectTimeouts
 from walkie.realtime.hub import Hub
 from walkie.realtime.node import Node
@@ -32,6 +33,7 @@ class RealtimeRuntime:
         self.tasks = BackgroundTasks()
         node = Node(clock=clock, tasks=self.tasks, store=store, peers=Peers(broker), observer=self)
         self.hub = Hub(node, load_access=self._load_access)
+        self.authenticator = Authenticator(database=database, clock=clock, tasks=self.tasks)
         self.pending_events = PendingEvents(database=database, clock=clock, tasks=self.tasks)
         self._transmission_log = TransmissionLog(database=database, clock=clock, tasks=self.tasks)
         self._direct_timeouts = DirectTimeouts(database=database, clock=clock, tasks=self.tasks)

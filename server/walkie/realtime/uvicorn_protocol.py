@@ -29,6 +29,12 @@ class RelayProtocol(WebSocketsSansIOProtocol):
         if not self.close_sent:
             self.scope["extensions"][_SCOPE_EXTENSION] = {"protocol": self}
 
+    def discard_handshake(self) -> None:
+        """Free the headers, which are 5 KiB of an idle connection's memory and include its token."""
+        self.request.headers.clear()
+        self.response.headers.clear()
+        self.scope["headers"] = self.scope["subprotocols"] = ()
+
     def handle_bytes(self, event: Frame) -> None:
         # A message that is fragmented, or that follows a queued one, keeps its place in the queue.
         if self.on_binary_message is not None and event.fin and self.queue.empty():

@@ -2,6 +2,7 @@
 
 from collections.abc import Set
 from datetime import datetime
+from typing import NamedTuple
 
 import jwt
 from pydantic import SecretStr
@@ -15,6 +16,11 @@ from walkie.schemas.auth import TokenResponse
 from walkie.services.events import SessionsRevoked, queue_event
 
 JWT_ALGORITHM = "HS256"
+
+
+class TokenClaims(NamedTuple):
+    user_id: str
+    session_id: str
 
 
 async def create_session(
@@ -38,22 +44,27 @@ async def renew_session(
     return _issue_token(user_session, secret=secret, now=now)
 
 
-async def authenticate_token(
-    session: AsyncSession, *, token: str, secret: SecretStr, now: datetime
-) -> UserSession:
+def decode_token(token: str, *, secret: SecretStr, now: datetime) -> TokenClaims:
+    """Return the claims of a valid token, whose session may still have been revoked."""
     try:
         # PyJWT would compare the time claims with the system clock, not with `now`.
         claims = jwt.decode(
             token,
             secret.get_secret_value(),
             algorithms=[JWT_ALGORITHM],
-            options={"require": ["sid", "exp"], "verify_exp": False, "verify_iat": False},
+            options={"require": ["sub", "sid", "exp"], "verify_exp": False, "verify_iat": False},
         )
     except jwt.InvalidTokenError as error:
         raise InvalidSessionError("token is malformed or its signature is invalid") from error
     if claims["exp"] <= now.timestamp():
         raise InvalidSessionError("token has expired")
-    user_session = await session.get(UserSession, claims["sid"])
+    return TokenClaims(user_id=claims["sub"], session_id=claims["sid"])
+
+
+async def authenticate_token(
+    session: AsyncSession, *, token: str, secret: SecretStr, now: datetime
+) -> UserSession:
+    user_session = await session.get(UserSession, decode_token(token, secret=secret, now=now).session_id)
     if user_session is None:
         raise InvalidSessionError("session has been revoked")
     return user_session
