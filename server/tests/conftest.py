@@ -6,6 +6,7 @@ import uvloop
 from tests.support.clock import ManualClock
 from tests.support.cluster import RunningCluster
 from tests.support.database import create_temporary_database, delete_all_rows
+from tests.support.database_proxy import DatabaseProxy
 from tests.support.factories import create_team
 from tests.support.redis_server import RedisServer
 from tests.support.server import RunningServer
@@ -43,6 +44,14 @@ def database_url():
     with create_temporary_database() as url:
         migrate_database(url)
         yield url
+
+
+@pytest.fixture
+async def database_proxy(database_url):
+    proxy = DatabaseProxy(database_url)
+    await proxy.start()
+    yield proxy
+    proxy.stop()
 
 
 @pytest.fixture

@@ -17,16 +17,17 @@ class ManualTimer:
 class ManualClock:
     """A Clock that moves only in `advance`."""
 
-    def __init__(self):
+    def __init__(self, start_time=START_TIME):
+        self._start_time = start_time
         self._elapsed_ms = 0
         self._timers = []
         self._sequence = itertools.count()
 
     def get_time(self):
-        return START_TIME + timedelta(milliseconds=self._elapsed_ms)
+        return self._start_time + timedelta(milliseconds=self._elapsed_ms)
 
     def get_time_ms(self):
-        return int(START_TIME.timestamp() * 1000 + self._elapsed_ms)
+        return int(self._start_time.timestamp() * 1000 + self._elapsed_ms)
 
     def call_later(self, delay_ms, callback):
         timer = ManualTimer(callback)

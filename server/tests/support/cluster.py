@@ -27,6 +27,9 @@ class RunningCluster(RunningServer):
         self.nodes = [self.peer, self]
         self._barrier_lock = asyncio.Lock()
 
+    start_own_node = RunningServer.start
+    stop_own_node = RunningServer.stop
+
     async def start(self):
         await super().start()
         await self.peer.start()

@@ -64,7 +64,10 @@ class RunningServer:
         self._socket = socket.create_server(("127.0.0.1", 0))
         self.port = self._socket.getsockname()[1]
         self.url = f"http://127.0.0.1:{self.port}"
-        self.ws_url = f"ws://127.0.0.1:{self.port}/ws"
+        self.ssl_context = settings.tls_cert_file and ssl.create_default_context(
+            cafile=settings.tls_cert_file
+        )
+        self.ws_url = f"{'wss' if self.ssl_context else 'ws'}://127.0.0.1:{self.port}/ws"
         self.settings = settings.model_copy(update={"public_url": self.url})
         self.adapters = adapters
         self.nodes = [self]
@@ -100,6 +103,11 @@ class RunningServer:
     async def wait_until_idle(self):
         """Wait for the background work of the sockets."""
         await self.app.state.realtime.tasks.wait_until_idle()
+
+    def find_protocol(self, client):
+        """Return Uvicorn's protocol object for the socket of `client`."""
+        connections = self._server.server_state.connections
+        return next(protocol for protocol in connections if protocol.client == client.websocket.local_address)
 
     async def sign_in(self, email, display_name=None):
         """Return a new session for `email`, creating the user on first use."""

@@ -59,6 +59,10 @@ class SocketClient:
     async def drain(self, *event_types):
         """Remove every event sent so far, and return those of `event_types` (default: all)."""
         await self.synchronise()
+        return self.take_events(*event_types)
+
+    def take_events(self, *event_types):
+        """Remove every event read so far, and return those of `event_types` (default: all)."""
         events, self._unread_events = self._unread_events, []
         return [event for event in events if not event_types or event["type"] in event_types]
 
@@ -107,7 +111,8 @@ class SocketFactory:
     async def open(self, org_id, **options):
         """Complete the handshake only. `options` go to `websockets.connect`."""
         url = f"{next(self._nodes).ws_url}?orgId={org_id}"
-        websocket = await connect(url, **{"proxy": None, "max_queue": None, "ping_interval": None, **options})
+        defaults = {"ssl": self._server.ssl_context, "proxy": None, "max_queue": None, "ping_interval": None}
+        websocket = await connect(url, **defaults | options)
         self._websockets.append(websocket)
         return SocketClient(websocket, self._server)
 
