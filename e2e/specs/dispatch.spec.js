@@ -7,6 +7,8 @@ import { VIEWPORTS } from '../support/viewports.js';
 
 /** The lossy codec gives about 0.9, and unrelated speech under 0.4. */
 const MIN_CAPTURE_CORRELATION = 0.6;
+/** Four pages that animate without a GPU starve the audio threads. */
+const RECORDING_DEVICE = { recordAudio: true, reducedMotion: 'reduce' };
 
 test('acceptance check 7: Broadcast is locked with an explanation, until the plan changes', async ({
   api,
@@ -45,11 +47,11 @@ test('acceptance check 8: three channels hear a 5 s broadcast, and an offline me
   const [sender, offlineMember, ...listeners] = users;
   const listenerPages = [];
   for (const [index, user] of listeners.entries()) {
-    const page = await openApp({ user, path: `/channels/${channels[index].id}`, recordAudio: true });
+    const page = await openApp({ user, path: `/channels/${channels[index].id}`, ...RECORDING_DEVICE });
     await enableAudio(page);
     listenerPages.push(page);
   }
-  const senderPage = await openApp({ user: sender, path: '/admin', recordAudio: true });
+  const senderPage = await openApp({ user: sender, path: '/admin', ...RECORDING_DEVICE });
   await senderPage.getByRole('button', { name: /^Broadcast/ }).click();
   await waitForPttLabel(senderPage, 'Hold to broadcast');
 
