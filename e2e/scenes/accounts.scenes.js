@@ -1,22 +1,25 @@
+import path from 'node:path';
 import { createEmailAddress } from '../support/api-client.js';
 import { PUBLIC_API_URL } from '../support/app-browser.js';
-import { ALL_VARIANTS, expect, test } from '../support/scene-fixtures.js';
+import { ALL_VARIANTS, FORM_VARIANTS, expect, test } from '../support/scene-fixtures.js';
+
+const PHOTO_PATH = path.join(import.meta.dirname, '../fixtures/photo.heic');
 
 test('sign-in', async ({ openApp, captureScreen }) => {
   const page = await openApp();
   await expect(page.getByRole('button', { name: 'Email me a code' })).toBeVisible();
-  await captureScreen(page, 'sign-in', ALL_VARIANTS);
+  await captureScreen(page, 'sign-in', [...ALL_VARIANTS, 'tablet']);
 
   await page.getByRole('button', { name: 'Change server' }).click();
-  await page.getByLabel('Server address').fill('http://radio.example.com');
+  await page.getByLabel('Server address').fill('our radio');
   await page.getByRole('button', { name: 'Connect' }).click();
-  await captureScreen(page, 'server-address');
+  await captureScreen(page, 'server-address', FORM_VARIANTS);
   await page.getByRole('button', { name: 'Cancel' }).click();
 
   await page.getByLabel('Email', { exact: true }).fill(createEmailAddress());
   await page.getByRole('button', { name: 'Email me a code' }).click();
   await page.getByLabel('Sign-in code').fill('481516');
-  await captureScreen(page, 'sign-in-code');
+  await captureScreen(page, 'sign-in-code', FORM_VARIANTS);
 });
 
 test('sign-in with every provider', async ({ openApp, captureScreen }) => {
@@ -58,7 +61,7 @@ test('profile set-up', async ({ api, openApp, captureScreen }) => {
 
   await page.getByLabel(/^Callsign/).fill('van 7!');
   await page.getByRole('button', { name: 'Continue' }).click();
-  await captureScreen(page, 'profile-setup-errors');
+  await captureScreen(page, 'profile-setup-errors', FORM_VARIANTS);
 });
 
 test('account', async ({ api, openApp, captureScreen }) => {
@@ -68,11 +71,17 @@ test('account', async ({ api, openApp, captureScreen }) => {
   await captureScreen(page, 'account');
 
   await page.getByRole('button', { name: /Delete account/ }).click();
-  await captureScreen(page, 'delete-account', ['light', 'dark', 'narrow']);
+  await captureScreen(page, 'delete-account', [...FORM_VARIANTS, 'narrow']);
 
   await page.goto('/profile');
   await expect(page.getByLabel('Display name')).toBeVisible();
   await captureScreen(page, 'profile');
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Add photo' }).click();
+  await (await fileChooser).setFiles(PHOTO_PATH);
+  await expect(page.locator('img[src^="blob:"]').last()).toBeVisible();
+  await captureScreen(page, 'profile-photo');
 
   await page.goto('/privacy');
   await expect(page.getByText('Who can hear you')).toBeVisible();

@@ -1,4 +1,5 @@
-import { ALL_VARIANTS, expect, test } from '../support/scene-fixtures.js';
+import { ALL_VARIANTS, FORM_VARIANTS, expect, test } from '../support/scene-fixtures.js';
+import { enableTalkBarAudio } from '../support/talk-screen.js';
 
 const COURIERS = {
   plan: 'premium',
@@ -25,7 +26,7 @@ test('first organisation', async ({ api, openApp, captureScreen }) => {
 
   await clickButton(page, 'Create an organisation');
   await page.getByLabel('Organisation name').fill('Sunday Riders');
-  await captureScreen(page, 'new-organisation');
+  await captureScreen(page, 'new-organisation', FORM_VARIANTS);
 
   await clickButton(page, /^Create$/);
   await expect(page.getByText('No channels yet')).toBeVisible();
@@ -33,7 +34,19 @@ test('first organisation', async ({ api, openApp, captureScreen }) => {
 
   await clickButton(page, 'Create a channel');
   await page.getByLabel('Channel name').fill('Ride');
-  await captureScreen(page, 'new-channel');
+  await captureScreen(page, 'new-channel', FORM_VARIANTS);
+
+  await clickButton(page, 'Create channel');
+  await expect(page.getByText("It's only you so far")).toBeVisible();
+  await captureScreen(page, 'channels-sole-member', ['light', 'dark', 'narrow', 'desktop']);
+
+  await clickButton(page, /^Ride,/);
+  await expect(page.getByRole('button', { name: 'Ride mode' })).toBeVisible();
+  await captureScreen(page, 'talk-sole-member');
+
+  await clickButton(page, /^Scan/);
+  await expect(page.getByRole('button', { name: 'Change plan' })).toBeVisible();
+  await captureScreen(page, 'locked-for-owner');
 });
 
 test('channels', async ({ api, openApp, connectSocket, captureScreen }) => {
@@ -41,6 +54,7 @@ test('channels', async ({ api, openApp, connectSocket, captureScreen }) => {
   const [yard, northRoute, shiftLeads] = channels;
   const settings = { selectedChannelIds: { [org.id]: yard.id }, scanChannelIds: [northRoute.id] };
   const page = await openApp({ user: users[0], settings });
+  await enableTalkBarAudio(page);
   const socket = await connectSocket(users[1]);
   await socket.joinChannel(yard.id);
   const stopTransmission = await socket.startTransmission(yard.id);
@@ -51,6 +65,9 @@ test('channels', async ({ api, openApp, connectSocket, captureScreen }) => {
   await page.goto(`/channel-settings/${shiftLeads.id}`);
   await page.getByRole('switch', { name: 'Luis Bravo' }).click();
   await captureScreen(page, 'channel-settings', ['light', 'dark', 'narrow']);
+
+  await clickButton(page, 'Delete channel');
+  await captureScreen(page, 'delete-channel');
 });
 
 test('members', async ({ api, openApp, captureScreen }) => {
@@ -69,6 +86,9 @@ test('members', async ({ api, openApp, captureScreen }) => {
   await clickButton(page, /Luis Bravo/);
   await expect(page.getByRole('switch', { name: 'Shift leads' })).toBeEnabled();
   await captureScreen(page, 'member');
+
+  await clickButton(page, 'Remove from organisation');
+  await captureScreen(page, 'remove-member');
 });
 
 test('invites', async ({ api, openApp, captureScreen }) => {
@@ -80,11 +100,15 @@ test('invites', async ({ api, openApp, captureScreen }) => {
   });
   const page = await openApp({ user: users[0], path: '/invites/new' });
   await expect(page.getByLabel('Number of people')).toBeVisible();
-  await captureScreen(page, 'new-invite');
+  await captureScreen(page, 'new-invite', FORM_VARIANTS);
 
   await clickButton(page, 'Create invite');
   await expect(page.getByText('Copy link')).toBeVisible();
   await captureScreen(page, 'invite', ['light', 'dark', 'narrow']);
+
+  await clickButton(page, 'Copy link');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'invite-toast');
 
   await page.goto('/invites');
   await expect(page.getByText('jo@example.com')).toBeVisible();

@@ -1,4 +1,5 @@
 import { ALL_VARIANTS, expect, test } from '../support/scene-fixtures.js';
+import { installSocketFaults } from '../support/socket-faults.js';
 
 const USERS = [
   { displayName: 'Maya Okafor', callsign: 'BASE' },
@@ -7,7 +8,6 @@ const USERS = [
   { displayName: 'Jo Novak', callsign: 'BIKE2' },
 ];
 const CHANNELS = [{ name: 'Yard' }, { name: 'North route' }, { name: 'Shift leads', isPrivate: true }];
-const ONE_PER_THEME = ['light', 'dark'];
 
 /** A notice or a floor request lasts 3 s, which is less than a capture takes, so those timers never fire. */
 function suspendThreeSecondTimers() {
@@ -43,7 +43,7 @@ async function startTalking(connectSocket, user, channelKey) {
 test('a busy channel', async ({ api, openApp, connectSocket, captureScreen }) => {
   const { page, channel, users } = await openChannel({ api, openApp });
   await expect(getButton(page, 'Hold to talk')).toBeVisible();
-  await captureScreen(page, 'empty', ONE_PER_THEME);
+  await captureScreen(page, 'empty');
 
   for (const user of users.slice(1).reverse()) {
     const stopTransmission = await startTalking(connectSocket, user, channel.id);
@@ -72,15 +72,15 @@ test('a transmission up to its time limit', async ({ api, openApp, connectSocket
   await expect(getButton(page, 'Release to listen')).toBeVisible();
   await freezePageClock(page, 12_000);
   await expect(page.getByTestId('talk-status')).toContainText(/0:1\d/);
-  await captureScreen(page, 'transmitting', ONE_PER_THEME);
+  await captureScreen(page, 'transmitting');
 
   await freezePageClock(page, 44_000);
   await expect(page.getByText(/\d s left/)).toBeVisible();
-  await captureScreen(page, 'ending-soon', ['dark']);
+  await captureScreen(page, 'ending-soon');
 
   await freezePageClock(page, 5000);
   await expect(getButton(page, "Time's up")).toBeVisible();
-  await captureScreen(page, 'time-limit', ['light']);
+  await captureScreen(page, 'time-limit');
 });
 
 test('a slow server, then no connection', async ({ api, openApp, captureScreen, consoleErrors }) => {
@@ -93,7 +93,7 @@ test('a slow server, then no connection', async ({ api, openApp, captureScreen, 
   });
   await page.keyboard.down('Space');
   await expect(getButton(page, 'One moment…')).toBeVisible();
-  await captureScreen(page, 'requesting', ['light']);
+  await captureScreen(page, 'requesting');
 
   await page.context().setOffline(true);
   await expect(page.getByText('No connection')).toBeVisible();
@@ -109,7 +109,49 @@ test('an interruption by a broadcast', async ({ api, openApp, connectSocket, cap
   await (await connectSocket(users[1])).startTransmission('broadcast');
 
   await expect(getButton(page, 'Interrupted')).toBeVisible();
-  await captureScreen(page, 'interrupted', ['dark']);
+  await captureScreen(page, 'interrupted');
+});
+
+test('a press that fails', async ({ api, openApp, captureScreen }) => {
+  const { page } = await openChannel({ api, openApp });
+  await expect(getButton(page, 'Hold to talk')).toBeVisible();
+
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('in use', 'NotReadableError'));
+  });
+  await page.keyboard.press('Space', { delay: 300 });
+  await expect(page.getByTestId('talk-status')).toContainText("Microphone didn't start");
+  await captureScreen(page, 'microphone-failed', ['light', 'dark', 'narrow']);
+});
+
+test('a server that is slow to join, refuses the floor, then cuts off', async ({
+  api,
+  openApp,
+  captureScreen,
+}) => {
+  const { users, channels } = await api.createTeam({ users: [USERS[0], USERS[2]] });
+  const page = await openApp({ user: users[0], path: 'about:blank' });
+  await page.addInitScript(suspendThreeSecondTimers);
+  await page.addInitScript(installSocketFaults);
+  await page.goto(`/channels/${channels[0].id}`);
+  await expect(getButton(page, 'Connecting…')).toBeVisible();
+  await page.keyboard.press('x');
+  await captureScreen(page, 'connecting');
+
+  await page.evaluate(() => window.socketFaults.releaseJoins());
+  await expect(getButton(page, 'Hold to talk')).toBeVisible();
+  await page.keyboard.down('Space');
+  await expect(getButton(page, 'Release to listen')).toBeVisible();
+  await page.evaluate(() => window.socketFaults.releaseFloor());
+  await expect(getButton(page, 'Cut off')).toBeVisible();
+  await captureScreen(page, 'cut-off');
+  await page.keyboard.up('Space');
+
+  await page.evaluate(() => window.socketFaults.misdirectFloorRequests());
+  await page.keyboard.down('Space');
+  await expect(page.getByTestId('talk-status')).toContainText("You can't talk here");
+  await captureScreen(page, 'refused');
 });
 
 test('microphone denied', async ({ api, openApp, captureScreen }) => {
@@ -119,13 +161,13 @@ test('microphone denied', async ({ api, openApp, captureScreen }) => {
 
   await getButton(page, 'Open settings').click();
   await expect(page.getByText('Allow the microphone')).toBeVisible();
-  await captureScreen(page, 'microphone-help', ['light']);
+  await captureScreen(page, 'microphone-help');
 });
 
 test('off duty', async ({ api, openApp, captureScreen }) => {
   const { page } = await openChannel({ api, openApp }, { settings: { onDuty: false } });
   await expect(getButton(page, 'Go on duty')).toBeVisible();
-  await captureScreen(page, 'off-duty', ['dark']);
+  await captureScreen(page, 'off-duty');
 });
 
 test('audio blocked by the browser', async ({ api, openApp, captureScreen }) => {
@@ -135,7 +177,7 @@ test('audio blocked by the browser', async ({ api, openApp, captureScreen }) => 
   });
   await page.reload();
   await expect(getButton(page, 'Tap to listen')).toBeVisible();
-  await captureScreen(page, 'tap-to-listen', ['light']);
+  await captureScreen(page, 'tap-to-listen');
 });
 
 test('long names in a private channel', async ({ api, openApp, connectSocket, captureScreen }) => {
@@ -164,14 +206,14 @@ test('a channel that is not available', async ({ api, openApp, captureScreen }) 
   const { users } = await api.createTeam({ users: [USERS[0]] });
   const page = await openApp({ user: users[0], path: '/channels/ch_missing' });
   await expect(page.getByText('Channel not available')).toBeVisible();
-  await captureScreen(page, 'unavailable', ['light']);
+  await captureScreen(page, 'unavailable');
 });
 
 test('the talk bar and ride mode', async ({ api, openApp, connectSocket, captureScreen }) => {
   const { page, channel, users } = await openChannel({ api, openApp });
   await getButton(page, 'Ride mode').click();
   await expect(getButton(page, 'Exit ride mode')).toBeVisible();
-  await captureScreen(page, 'ride-idle', ['light']);
+  await captureScreen(page, 'ride-idle');
 
   await page.keyboard.down('Space');
   await expect(getButton(page, 'Release to listen')).toBeVisible();
@@ -181,7 +223,7 @@ test('the talk bar and ride mode', async ({ api, openApp, connectSocket, capture
 
   await startTalking(connectSocket, users[1], channel.id);
   await expect(getButton(page, 'Listening')).toBeVisible();
-  await captureScreen(page, 'ride-receiving', ['dark']);
+  await captureScreen(page, 'ride-receiving');
 
   await getButton(page, 'Exit ride mode').click();
   await getButton(page, 'Back').click();

@@ -22,3 +22,11 @@ export async function pressPttButton(page) {
   await getPttButton(page).hover();
   await page.mouse.down();
 }
+
+/** Does what `enableAudio` does, on a screen that has the talk bar. */
+export async function enableTalkBarAudio(page) {
+  const talkBar = page.getByTestId('talk-bar');
+  await expect(talkBar).toBeVisible();
+  await page.keyboard.press('x');
+  await expect(talkBar).toContainText('Channel clear');
+}

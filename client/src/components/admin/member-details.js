@@ -7,21 +7,24 @@ import { useOrganisation } from '~/api/organisations';
 import { Avatar } from '~/components/avatar';
 import { Card } from '~/components/card';
 import { MemberDispatchSection } from '~/components/dispatch/member-dispatch-section';
+import { DirectTalkButton } from '~/components/direct/direct-talk-button';
 import { MutationDialog } from '~/components/mutation-dialog';
 import { Section } from '~/components/section';
 import { SettingsRow } from '~/components/settings-row';
 import { Text } from '~/components/text';
 import { useErrorToast } from '~/hooks/use-error-toast';
+import { useSession } from '~/hooks/use-session';
 import { formatDate } from '~/utils/format-time';
 import { canRemoveMember, isOwner, isSupervisor } from '~/utils/permissions';
 
 import { ChannelAccessRow } from './channel-access-row';
 import { RoleRow } from './role-row';
 
-/** A supervisor's controls for `member`: role, private channels and removal. */
+/** A supervisor's controls for `member`: direct talk, role, private channels and removal. */
 export function MemberDetails({ member }) {
   const { t, i18n } = useTranslation();
   const organisation = useOrganisation();
+  const { userId } = useSession();
   const showErrorToast = useErrorToast();
   const privateChannels = useChannels(organisation.id).data?.filter(({ isPrivate }) => isPrivate) ?? [];
   const changeRole = useChangeRole(organisation.id, member.userId);
@@ -42,6 +45,9 @@ export function MemberDetails({ member }) {
         <Text variant="callout" tone="muted" className="text-center">
           {[member.callsign, joinedText].filter(Boolean).join(' · ')}
         </Text>
+        {member.userId === userId ? null : (
+          <DirectTalkButton userId={member.userId} size="compact" className="mt-3" />
+        )}
       </Card>
       <Section footer={isOwner(organisation) ? undefined : t('admin.role.ownerOnly')}>
         <RoleRow

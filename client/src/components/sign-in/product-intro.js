@@ -9,8 +9,9 @@ import { FeatureCards } from './feature-cards';
 
 const LOGO_HEIGHT_RATIO = 0.095;
 const MAX_LOGO_SIZE = 96;
+const FEATURES_MIN_WINDOW_HEIGHT = 640;
 
-/** The logo, name, tagline and features. The logo scales with the window, so that the form stays in view. */
+/** The logo, name, tagline and features. A short window gets less of them, so that the form stays in view. */
 export function ProductIntro() {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
@@ -29,7 +30,7 @@ export function ProductIntro() {
           {t('signIn.tagline')}
         </Text>
       </View>
-      <FeatureCards />
+      {height >= FEATURES_MIN_WINDOW_HEIGHT ? <FeatureCards /> : null}
     </View>
   );
 }
