@@ -9,7 +9,7 @@ export const MAX_PACKET_BYTES = 255;
  * heartbeats within 20 kbit/s and 10 kbit/s.
  */
 export const STREAM_PROFILES = {
-  standard: { bitrate: 14_400, framesPerMessage: 1 },
+  standard: { bitrate: 14_000, framesPerMessage: 1 },
   dataSaver: { bitrate: 7_600, framesPerMessage: 3 },
 };
 

@@ -7,6 +7,10 @@ import { removePitchPeriod } from './time-compression';
 const MAX_DEVICE_QUEUE_MS = 140;
 /** Concealment starts when the device has less than this left. */
 const UNDERRUN_THRESHOLD_MS = 8;
+/** The silence before the first frame is queued in steps, so that the rest of it can still be dropped. */
+const LEAD_IN_STEP_MS = 10;
+/** A listener who joins a stream late is missing speech already, so playback starts before a high target. */
+const MAX_LATE_JOIN_LEAD_IN_MS = 40;
 const MAX_CONCEALED_FRAMES = 5;
 /** After a stall, the oldest packets beyond this delay are skipped. */
 const MAX_DELAY_MS = 300;
@@ -36,6 +40,7 @@ export function createJitterBuffer({ decoder, estimator }) {
   let isEnded = false;
   let hasUnderrun = false;
   let concealedRunLength = 0;
+  let leadInMs = 0;
   let excessMs = 0;
   let peakRms = 0;
 
@@ -45,6 +50,14 @@ export function createJitterBuffer({ decoder, estimator }) {
     recentTransitsMs.push(transitMs);
     if (recentTransitsMs.length > TRANSIT_WINDOW_LENGTH) recentTransitsMs.shift();
     return transitMs - Math.min(...recentTransitsMs);
+  }
+
+  /** A burst at the start, such as the speech from before the grant, is a buffer already. */
+  function updateLeadIn(delayMs) {
+    if (isPlaying && leadInMs === 0) return;
+    const missingMs = Math.max(0, Math.round(estimator.getTargetMs() - delayMs));
+    leadInMs = isPlaying ? Math.min(leadInMs, missingMs) : missingMs;
+    isPlaying = true;
   }
 
   function updateExcess(delayMs) {
@@ -68,7 +81,10 @@ export function createJitterBuffer({ decoder, estimator }) {
 
     const latenessMs = measureLatenessMs(seq, nowMs);
     estimator.record(latenessMs);
-    updateExcess(queuedMs + pendingPackets.length * FRAME_MS + latenessMs);
+    const delayMs = queuedMs + pendingPackets.length * FRAME_MS + latenessMs;
+    updateLeadIn(delayMs);
+    if (nextSeq === null && seq > 0) leadInMs = Math.min(leadInMs, MAX_LATE_JOIN_LEAD_IN_MS);
+    updateExcess(delayMs);
 
     pendingPackets.push(...packets);
     nextSeq = seq + packets.length;
@@ -99,13 +115,16 @@ export function createJitterBuffer({ decoder, estimator }) {
     return decoder.conceal();
   }
 
+  function pullLeadIn(queuedMs) {
+    if (queuedMs >= LEAD_IN_STEP_MS) return null;
+    const durationMs = Math.min(leadInMs, LEAD_IN_STEP_MS);
+    leadInMs -= durationMs;
+    return createSilence(durationMs);
+  }
+
   /** Returns the next samples for the device, or `null` when it needs none now. */
   function pull(queuedMs) {
-    if (!isPlaying && pendingPackets.length > 0) {
-      isPlaying = true;
-      const leadIn = createSilence(Math.max(0, estimator.getTargetMs() - queuedMs));
-      if (leadIn.length > 0) return leadIn;
-    }
+    if (leadInMs > 0 && !isEnded) return pullLeadIn(queuedMs);
     if (queuedMs >= MAX_DEVICE_QUEUE_MS && !isEnded) return null;
     while (pendingPackets.length > 0) {
       const samples = removeExcess(decodeOrConceal(decoder, pendingPackets.shift()));

@@ -1,14 +1,18 @@
-import { useEffect } from 'react';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+const FADE_KEYFRAMES = { from: { opacity: 1 }, to: { opacity: 0.45 } };
 
 /** Fades its children out and in while `isActive`. With reduced motion they stay opaque. */
 export function Pulse({ isActive = true, halfPeriodMs = 800, style, children }) {
-  const opacity = useSharedValue(1);
-  const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const isAnimated = !useReducedMotion() && isActive;
+  // Unlike `withRepeat`, a CSS animation takes no time from the browser thread that carries audio.
+  const fadeStyle = {
+    animationName: FADE_KEYFRAMES,
+    animationDuration: halfPeriodMs,
+    animationDirection: 'alternate',
+    animationIterationCount: 'infinite',
+    animationTimingFunction: 'ease-in-out',
+  };
 
-  useEffect(() => {
-    opacity.set(isActive ? withRepeat(withTiming(0.45, { duration: halfPeriodMs }), -1, true) : 1);
-  }, [isActive, halfPeriodMs, opacity]);
-
-  return <Animated.View style={[style, opacityStyle]}>{children}</Animated.View>;
+  return <Animated.View style={[style, isAnimated ? fadeStyle : null]}>{children}</Animated.View>;
 }

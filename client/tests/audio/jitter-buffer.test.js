@@ -105,6 +105,46 @@ test('removes a 200 ms backlog within 2 s of voiced speech, without skipping a f
   expect(played.at(-1).latencyMs).toBeLessThan(60);
 });
 
+test('plays a burst at the start of a stream without adding the target delay to it', () => {
+  const { played } = simulateStream(buildDelays(20, (seq) => (seq === 0 ? 60 : 0)));
+
+  expect(played[0].latencyMs).toBeLessThanOrEqual(60 + 10);
+});
+
+test('delays the first frame of a punctual stream by the initial target', () => {
+  const { played } = simulateStream(Array(20).fill(0));
+
+  expect(played[0].latencyMs).toBe(40);
+});
+
+describe('after 120 ms spikes have raised the target delay', () => {
+  function startStreamAfterSpikes() {
+    const testPlayer = createTestPlayer();
+    for (let seq = 0; seq < 100; seq += 1) {
+      testPlayer.clock.advance(seq % 6 === 5 ? 120 : 0);
+      testPlayer.player.pushMessage({ seq, packets: [buildPacket(1)] });
+    }
+    testPlayer.player.startStream();
+    return testPlayer;
+  }
+
+  test('a new transmission starts with that delay', () => {
+    const { player, playback } = startStreamAfterSpikes();
+
+    player.pushMessage({ seq: 0, packets: [buildPacket(2)] });
+
+    expect(getLabels(playback.render(100))).toEqual([]);
+  });
+
+  test('a transmission that is joined late starts after 40 ms', () => {
+    const { player, playback } = startStreamAfterSpikes();
+
+    player.pushMessage({ seq: 500, packets: [buildPacket(2)] });
+
+    expect(getLabels(playback.render(40 + FRAME_MS))).toEqual([2]);
+  });
+});
+
 test('conceals the frames that the server dropped', () => {
   const { player, playback } = createTestPlayer();
 

@@ -5,7 +5,7 @@ import { renderApp } from './render-app';
 
 export const SPEAKER_ID = 'u_luis';
 export const GRANTED_AT_MS = Date.UTC(2027, 0, 11, 8, 58);
-const STREAM_ID = 7;
+export const STREAM_ID = 7;
 
 /** Runs `action`, then the promises and renders that it causes. */
 export function runInAct(action) {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,8 +10,8 @@ import { ChannelMemberList } from '~/components/talk/channel-member-list';
 import { PanelQueryState } from '~/components/talk/panel-query-state';
 import { RecentList } from '~/components/talk/recent-list';
 
-/** The talk screen's Recent and Members lists. */
-export function ChannelPanel({ channelId }) {
+/** The talk screen's Recent and Members lists. Memoised, because its parent renders when speech starts. */
+export const ChannelPanel = memo(function ChannelPanel({ channelId }) {
   const { t } = useTranslation();
   const [listName, setListName] = useState('recent');
   const transmissionsQuery = useTransmissions(channelId);
@@ -42,4 +42,4 @@ export function ChannelPanel({ channelId }) {
       )}
     </Card>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -43,6 +44,8 @@ export function ChannelTalkView({ channel, backHref }) {
   const { onlineCount = channel.onlineCount } = useChannelActivity(channel.id);
   const replayControl = useReplayControl(channel.id);
   const lastTransmissionText = useLastTransmissionText(channel.id);
+  // Navigation renders in one blocking task, which delays the channel's first audio. A deferred render yields.
+  const isPaneShown = useDeferredValue(true, false);
 
   return (
     <Screen
@@ -66,29 +69,31 @@ export function ChannelTalkView({ channel, backHref }) {
       }
     >
       <View className="flex-1" style={{ paddingBottom: bottomInset }}>
-        <TalkPane
-          channelKey={channel.id}
-          listenerCount={Math.max(0, onlineCount - 1)}
-          idleDetail={lastTransmissionText}
-          panel={
-            <View className="flex-1 gap-2">
-              <ChannelPanel channelId={channel.id} />
-              <ScanBar />
-            </View>
-          }
-          controls={
-            <>
-              <TalkControl {...replayControl} />
-              <ScanControl />
-              <AudioRouteControl />
-              <TalkControl
-                icon="maximize"
-                label={t('talk.control.rideMode')}
-                onPress={() => router.navigate('/ride')}
-              />
-            </>
-          }
-        />
+        {isPaneShown ? (
+          <TalkPane
+            channelKey={channel.id}
+            listenerCount={Math.max(0, onlineCount - 1)}
+            idleDetail={lastTransmissionText}
+            panel={
+              <View className="flex-1 gap-2">
+                <ChannelPanel channelId={channel.id} />
+                <ScanBar />
+              </View>
+            }
+            controls={
+              <>
+                <TalkControl {...replayControl} />
+                <ScanControl />
+                <AudioRouteControl />
+                <TalkControl
+                  icon="maximize"
+                  label={t('talk.control.rideMode')}
+                  onPress={() => router.navigate('/ride')}
+                />
+              </>
+            }
+          />
+        ) : null}
       </View>
     </Screen>
   );

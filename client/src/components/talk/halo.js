@@ -1,10 +1,12 @@
-import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+
+import { LEVEL_TRANSITION_STYLE, withLevelTransition } from '~/components/talk/level-transition';
 
 /** A translucent disc that grows by up to `maxGrowth` with `level`, a shared value from 0 to 1. */
 export function Halo({ size, color, opacity, level, maxGrowth }) {
   const growth = useReducedMotion() ? 0 : maxGrowth;
   const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: withTiming(1 + level.get() * growth, { duration: 100 }) }],
+    transform: [{ scale: withLevelTransition(1 + level.get() * growth) }],
   }));
 
   return (
@@ -18,6 +20,7 @@ export function Halo({ size, color, opacity, level, maxGrowth }) {
           backgroundColor: color,
           opacity,
         },
+        LEVEL_TRANSITION_STYLE,
         scaleStyle,
       ]}
     />

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { getPttAppearance } from '~/components/talk/ptt-appearance';
 import { getButtonLabel, getExplanation, isSpeakerShown } from '~/components/talk/ptt-text';
 import { useChannelName } from '~/hooks/use-channel-name';
 import { usePttState } from '~/hooks/use-ptt-state';
 import { useRadio } from '~/hooks/use-radio';
-import { useSettings } from '~/hooks/use-settings';
 import { useSpeaker } from '~/hooks/use-speaker';
 import { BROADCAST_KEY } from '~/realtime/radio-state';
 
@@ -15,7 +15,7 @@ import { BROADCAST_KEY } from '~/realtime/radio-state';
  */
 export function usePttView(channelKey) {
   const { t } = useTranslation();
-  const { talkMode } = useSettings();
+  const talkMode = useSelector((state) => state.settings.talkMode);
   // An open microphone shows on every PTT control, also after the user has opened another channel.
   const transmitChannelKey = useRadio(({ transmit }) => transmit.channelKey);
   const otherChannelName = useChannelName(

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useAnimatedReaction, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 
@@ -12,7 +13,7 @@ const NARROW_MAX_HISTORY_INDEX = 2;
 const INITIAL_HISTORY = Array(CENTER_INDEX + 1).fill(0.5);
 
 /** Bars that show the latest audio levels spreading from the centre, without rendering again. */
-export function Waveform({ tone }) {
+export const Waveform = memo(function Waveform({ tone }) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_MAX_WIDTH;
@@ -43,4 +44,4 @@ export function Waveform({ tone }) {
       })}
     </View>
   );
-}
+});
