@@ -57,8 +57,11 @@ export function useRecordLastSpeaker({ orgId, id: channelId }, speakerId) {
   useEffect(() => {
     if (!speakerId) return;
     const lastTransmission = { speakerId, startedAt: new Date(adapters.clock.now()).toISOString() };
-    queryClient.setQueryData(['channels', orgId], (channels) =>
-      channels?.map((channel) => (channel.id === channelId ? { ...channel, lastTransmission } : channel)),
-    );
+    // The update renders every user of the channel list in one blocking task, so it waits for the end of speech.
+    return () => {
+      queryClient.setQueryData(['channels', orgId], (channels) =>
+        channels?.map((channel) => (channel.id === channelId ? { ...channel, lastTransmission } : channel)),
+      );
+    };
   }, [queryClient, adapters, orgId, channelId, speakerId]);
 }

@@ -3,7 +3,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { useRuntime } from '~/contexts/runtime-context';
 
-/** Four audio frames. Each update restyles every meter, so the meters interpolate between updates. */
+/** Four audio frames. Each update restyles every meter, on the thread that carries audio in a browser. */
 export const LEVEL_INTERVAL_MS = 80;
 
 /** Returns the level of the speech being sent or played, from 0 to 1, without rendering per frame. */
