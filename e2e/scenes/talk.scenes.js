@@ -9,11 +9,14 @@ const USERS = [
 ];
 const CHANNELS = [{ name: 'Yard' }, { name: 'North route' }, { name: 'Shift leads', isPrivate: true }];
 
-/** A notice or a floor request lasts 3 s, which is less than a capture takes, so those timers never fire. */
-function suspendThreeSecondTimers() {
+const NOTICE_TIMEOUT_MS = 3000;
+const CONNECT_TIMEOUT_MS = 10_000;
+
+/** Keeps the page's timers of `suspendedDelayMs` from firing, so that a passing state outlasts its capture. */
+function suspendTimers(suspendedDelayMs) {
   const { setTimeout } = window;
   window.setTimeout = (callback, delayMs, ...rest) =>
-    delayMs === 3000 ? 0 : setTimeout(callback, delayMs, ...rest);
+    delayMs === suspendedDelayMs ? 0 : setTimeout(callback, delayMs, ...rest);
 }
 
 function freezePageClock(page, offsetMs) {
@@ -30,7 +33,7 @@ async function openChannel({ api, openApp }, { users = USERS, channels = CHANNEL
   const [channel] = team.channels;
   const page = await openApp({ user: team.users[0], path: `/channels/${channel.id}`, ...appOptions });
   await page.getByTestId('talk-status').click({ position: { x: 4, y: 4 } });
-  await page.evaluate(suspendThreeSecondTimers);
+  await page.evaluate(suspendTimers, NOTICE_TIMEOUT_MS);
   return { page, channel, users: team.users };
 }
 
@@ -125,21 +128,19 @@ test('a press that fails', async ({ api, openApp, captureScreen }) => {
   await captureScreen(page, 'microphone-failed', ['light', 'dark', 'narrow']);
 });
 
-test('a server that is slow to join, refuses the floor, then cuts off', async ({
-  api,
-  openApp,
-  captureScreen,
-}) => {
+test('a socket that is still connecting', async ({ api, openApp, captureScreen }) => {
   const { users, channels } = await api.createTeam({ users: [USERS[0], USERS[2]] });
   const page = await openApp({ user: users[0], path: 'about:blank' });
-  await page.addInitScript(suspendThreeSecondTimers);
-  await page.addInitScript(installSocketFaults);
+  await page.addInitScript(suspendTimers, CONNECT_TIMEOUT_MS);
+  await page.routeWebSocket(/./, () => {});
   await page.goto(`/channels/${channels[0].id}`);
   await expect(getButton(page, 'Connecting…')).toBeVisible();
-  await page.keyboard.press('x');
   await captureScreen(page, 'connecting');
+});
 
-  await page.evaluate(() => window.socketFaults.releaseJoins());
+test('a server that cuts off, then refuses the floor', async ({ api, openApp, captureScreen }) => {
+  const { page } = await openChannel({ api, openApp });
+  await page.evaluate(installSocketFaults);
   await expect(getButton(page, 'Hold to talk')).toBeVisible();
   await page.keyboard.down('Space');
   await expect(getButton(page, 'Release to listen')).toBeVisible();

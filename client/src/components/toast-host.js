@@ -19,7 +19,8 @@ export function ToastHost() {
 
   return (
     <View
-      className="absolute z-50 w-full max-w-[440px] gap-2 self-center px-3"
+      pointerEvents="box-none"
+      className="absolute z-50 w-full max-w-[440px] items-center gap-2 self-center px-3"
       style={{ top: insets.top + 8 }}
     >
       {toasts.slice(0, MAX_VISIBLE_TOAST_COUNT).map((toast) => (

@@ -33,14 +33,14 @@ export function Toast({ id, message, tone = 'info', onDismiss }) {
   }, [id, message, onDismiss, progress]);
 
   return (
-    <Animated.View style={entryStyle}>
+    <Animated.View style={[{ maxWidth: '100%' }, entryStyle]}>
       <Touchable
         onPress={() => onDismiss(id)}
         className={`flex-row items-center gap-3 rounded-[20px] border-[1.5px] bg-bar py-2.5 pe-4 ps-2.5 ${borderClass}`}
         style={FLOATING_SHADOW}
       >
         <IconTile {...tileProps} size={36} isRound />
-        <Text variant="label" role="alert" className="flex-1">
+        <Text variant="label" role="alert" className="shrink">
           {message}
         </Text>
       </Touchable>

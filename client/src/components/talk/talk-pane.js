@@ -34,7 +34,7 @@ export function TalkPane({ channelKey, target, panel, controls, listenerCount, .
   return (
     <View className="flex-1 flex-row gap-3">
       <View className={`flex-1 gap-2 rounded-2xl ${isDesktop ? 'bg-card p-2 pb-6' : ''}`}>
-        <Card className={`px-3 ${isShort ? 'py-2' : 'py-3.5'}`}>
+        <Card className={`px-3 ${isShort ? 'py-2' : 'py-3'}`}>
           <TalkStatus
             view={view}
             listenerCount={view.channelKey === channelKey ? listenerCount : undefined}
@@ -42,7 +42,7 @@ export function TalkPane({ channelKey, target, panel, controls, listenerCount, .
           />
         </Card>
         {hasInlinePanel ? panel : null}
-        <View className={`justify-center gap-5 ${isShort ? '' : 'py-6'} ${hasInlinePanel ? '' : 'flex-1'}`}>
+        <View className={`justify-center gap-5 ${isShort ? '' : 'py-3'} ${hasInlinePanel ? '' : 'flex-1'}`}>
           <PttButton view={view} target={target} size={buttonSize} />
           {isWide ? <View className="h-5">{view.isDisabled ? null : <SpaceBarHint />}</View> : null}
         </View>
