@@ -13,7 +13,7 @@ test('talk button', async ({ api, openApp, captureScreen }) => {
   await page.getByRole('button', { name: 'Choose a button' }).click();
   await page.keyboard.press('Space');
   await expect(page.getByText('The space bar already works')).toBeVisible();
-  await captureScreen(page, 'key-refused', ['light', 'narrow']);
+  await captureScreen(page, 'key-refused', ['light', 'dark', 'narrow']);
 
   await page.keyboard.press('F8');
   await expect(page.getByText('F8 key')).toBeVisible();
@@ -23,7 +23,7 @@ test('talk button', async ({ api, openApp, captureScreen }) => {
 test('Bluetooth pairing in a browser', async ({ api, openApp, captureScreen }) => {
   const page = await openApp({ user: await createUser(api), path: '/ble-button' });
   await expect(page.getByText("Bluetooth buttons don't work here")).toBeVisible();
-  await captureScreen(page, 'bluetooth-unsupported', ['light']);
+  await captureScreen(page, 'bluetooth-unsupported');
 });
 
 test('radio check', async ({ api, openApp, captureScreen }) => {

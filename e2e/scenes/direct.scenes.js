@@ -87,11 +87,11 @@ test('a call from another organisation, off duty', async ({
   const page = await openPage('/', { onDuty: false });
   await ringUser(users[0], maya);
   await expect(page.getByTestId('call-bar')).toContainText('Maximiliana');
-  await captureScreen(page, 'off-duty', ['light']);
+  await captureScreen(page, 'off-duty');
 
   await page.getByRole('button', { name: /Open$/ }).click();
   await expect(page.getByRole('dialog')).toContainText('Accepting switches to');
-  await captureScreen(page, 'other-organisation', ['light', 'narrow']);
+  await captureScreen(page, 'other-organisation', ['light', 'dark', 'narrow']);
 
   await getButton(page, 'Accept').click();
   await expect(getButton(page, 'Hold to talk')).toBeVisible();
@@ -111,12 +111,12 @@ test('starting a call', async ({
   await page.getByText('Members · 4').click();
   await page.getByRole('button', { name: /^Direct talk with Maximiliana/ }).click();
   await expect(page.getByText(/^They're busy/)).toBeVisible();
-  await captureScreen(page, 'busy', ['light']);
+  await captureScreen(page, 'busy');
 
   await uploadFixes(luis, [{ eastM: 0, northM: 0, ageS: 2 }]);
   const mapPage = await openPage(`/map?userId=${luis.id}`);
   await expect(getButton(mapPage, 'Direct talk')).toBeVisible();
-  await captureScreen(mapPage, 'map-sheet', ['light', 'narrow']);
+  await captureScreen(mapPage, 'map-sheet', ['light', 'dark', 'narrow']);
 
   await getButton(mapPage, 'Direct talk').click();
   await expect(mapPage.getByRole('dialog')).toContainText('Ringing');
@@ -128,7 +128,7 @@ test('an active talk', async ({ team: { nina, maya, luis }, openPage, connectSoc
   const sessionId = await ringUser(luis, maya);
   await getButton(page, 'Accept').click();
   await expect(page.getByText("Luis Bravo isn't connected")).toBeVisible();
-  await captureScreen(page, 'peer-away', ['light']);
+  await captureScreen(page, 'peer-away');
 
   const socket = await connectSocket(luis);
   await socket.joinChannel(sessionId);
@@ -137,7 +137,7 @@ test('an active talk', async ({ team: { nina, maya, luis }, openPage, connectSoc
   await captureScreen(page, 'receiving');
   await stopTransmission();
   await expect(page.getByTestId('talk-status')).toContainText('Only you two can hear');
-  await captureScreen(page, 'active', ['light', 'narrow', 'desktop']);
+  await captureScreen(page, 'active', ['light', 'dark', 'narrow', 'desktop']);
 
   await getButton(page, 'Back').click();
   await expect(page.getByText('In progress')).toBeVisible();

@@ -80,7 +80,7 @@ test('console', async ({ team, openOnYard, joinChannel, captureScreen }) => {
   await stopTransmission();
   await page.goto('/dashboard');
   await clickButton(page, 'Minimise');
-  await captureScreen(page, 'dashboard-sos', ['light']);
+  await captureScreen(page, 'dashboard-sos');
   await maya.post(`${alert.path}/acknowledge`);
   await maya.post(`${alert.path}/resolve`);
   await page.goto('/admin');
@@ -110,31 +110,31 @@ test('phone dashboard', async ({ team, openOnYard, joinChannel, captureScreen, c
   await captureScreen(page, 'dashboard', PHONE_VARIANTS);
   await clickButton(page, /^Members · 7/);
   await expect(page.getByRole('button', { name: 'Actions for Tara Wu' })).toBeInViewport();
-  await captureScreen(page, 'dashboard-list', ['dark']);
+  await captureScreen(page, 'dashboard-list');
   await page.getByRole('searchbox').fill('zed');
   await expect(page.getByText('Nobody matches')).toBeVisible();
-  await captureScreen(page, 'dashboard-no-match', ['light']);
+  await captureScreen(page, 'dashboard-no-match');
   await page.getByRole('searchbox').fill('van7');
 
   await clickButton(page, 'Actions for Luis Bravo');
-  await captureScreen(page, 'member-menu', ['light']);
+  await captureScreen(page, 'member-menu');
   await clickButton(page, /^Move to channel/);
-  await captureScreen(page, 'move', ['dark']);
+  await captureScreen(page, 'move');
   await clickButton(page, 'Shift leads');
   await expect(page.getByText('Give access to Shift leads?')).toBeVisible();
-  await captureScreen(page, 'move-grant-access', ['light']);
+  await captureScreen(page, 'move-grant-access');
   await page.keyboard.press('Escape');
 
   await clickButton(page, /^Luis Bravo, 42 km\/h/);
   await expect(page.getByText('Show trail')).toBeVisible();
-  await captureScreen(page, 'dashboard-member', ['light', 'narrow']);
+  await captureScreen(page, 'dashboard-member', PHONE_VARIANTS);
   await clickButton(page, 'Close');
   await page.getByRole('searchbox').clear();
   await clickButton(page, /^Filter by channel/);
-  await captureScreen(page, 'filter', ['dark']);
+  await captureScreen(page, 'filter');
   await page.getByRole('radio', { name: 'Workshop' }).click();
   await expect(page.getByText('Members · 0')).toBeVisible();
-  await captureScreen(page, 'dashboard-empty-channel', ['light']);
+  await captureScreen(page, 'dashboard-empty-channel');
 });
 
 test('sending a broadcast', async ({ team, openOnYard, joinChannel, captureScreen }) => {
@@ -142,7 +142,7 @@ test('sending a broadcast', async ({ team, openOnYard, joinChannel, captureScree
   await Promise.all([joinChannel(luis, yard), joinChannel(amir, north)]);
   const page = await openOnYard(maya, '/admin');
   await clickButton(page, /^Broadcast/);
-  await captureScreen(page, 'broadcast', ['light']);
+  await captureScreen(page, 'broadcast');
   await pressPttButton(page);
   await expect(page.getByText(REPORTED_DURATION_TEXT)).toBeVisible();
   await captureScreen(page, 'broadcast-live', ['dark']);
@@ -175,9 +175,9 @@ test('receiving a broadcast', async ({
   await expect(latePage.getByText('You missed a broadcast')).toBeVisible();
   await maya.post(`/orgs/${maya.orgId}/members/${amir.id}/move`, { channelId: north.id });
   await expect(latePage.getByText('Maya Okafor moved you to North route')).toBeVisible();
-  await captureScreen(latePage, 'moved', ['dark']);
+  await captureScreen(latePage, 'moved');
   await expect(latePage.getByText(/moved you/)).toBeHidden();
-  await captureScreen(latePage, 'missed-broadcast', ['light', 'narrow']);
+  await captureScreen(latePage, 'missed-broadcast', PHONE_VARIANTS);
 });
 
 test('scan', async ({ team, openOnYard, joinChannel, captureScreen }) => {
@@ -187,7 +187,7 @@ test('scan', async ({ team, openOnYard, joinChannel, captureScreen }) => {
   const stopFirst = await first.startTransmission(north.id);
   const stopSecond = await second.startTransmission(south.id);
   await expect(page.getByText('Amir Khan on North route').last()).toBeVisible();
-  await captureScreen(page, 'scan-hearing', ['light', 'narrow']);
+  await captureScreen(page, 'scan-hearing', PHONE_VARIANTS);
   await stopSecond();
   await stopFirst();
   await expect(page.getByRole('button', { name: 'Reply to North route' }).last()).toBeVisible();
@@ -198,7 +198,7 @@ test('scan', async ({ team, openOnYard, joinChannel, captureScreen }) => {
   await page.keyboard.press('Escape');
   await clickButton(page, 'Back');
   await expect(page.getByRole('button', { name: 'Play what you missed on South route' })).toBeVisible();
-  await captureScreen(page, 'scan-channels', ['light', 'narrow']);
+  await captureScreen(page, 'scan-channels', PHONE_VARIANTS);
 });
 
 test('free plan', async ({ team: { maya, luis, yard }, openOnYard, captureScreen }) => {
@@ -206,14 +206,14 @@ test('free plan', async ({ team: { maya, luis, yard }, openOnYard, captureScreen
   const page = await openOnYard(maya, '/admin');
   await captureScreen(page, 'locked-hub', ALL_VARIANTS);
   await clickButton(page, 'Broadcast, needs Premium');
-  await captureScreen(page, 'locked-broadcast', ['light']);
+  await captureScreen(page, 'locked-broadcast');
   await page.goto('/dashboard');
   await expect(page.getByText('The dashboard needs Premium')).toBeVisible();
-  await captureScreen(page, 'locked-dashboard', ['dark']);
+  await captureScreen(page, 'locked-dashboard');
   await page.goto(`/members/${luis.id}`);
   await expect(page.getByRole('button', { name: 'Admin call, needs Premium' })).toBeVisible();
-  await captureScreen(page, 'locked-member', ['light']);
+  await captureScreen(page, 'locked-member');
   await page.goto(`/channels/${yard.id}`);
   await expect(page.getByRole('button', { name: 'Scan, needs Premium' })).toBeVisible();
-  await captureScreen(page, 'locked-scan', ['light']);
+  await captureScreen(page, 'locked-scan');
 });

@@ -89,7 +89,7 @@ test('no tiles', async ({ api, openApp, captureScreen }) => {
   await captureScreen(page, 'no-tiles', ALL_VARIANTS);
 
   await page.getByRole('button', { name: /Luis Bravo/ }).click();
-  await captureScreen(page, 'no-tiles-sheet', ['light', 'narrow']);
+  await captureScreen(page, 'no-tiles-sheet', ['light', 'dark', 'narrow']);
 });
 
 test('first use', async ({ api, openApp, captureScreen }) => {

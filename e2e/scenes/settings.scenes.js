@@ -23,5 +23,5 @@ test('settings', async ({ api, openApp, captureScreen }) => {
 
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByText('Sign out?')).toBeVisible();
-  await captureScreen(page, 'sign-out', ['dark', 'narrow']);
+  await captureScreen(page, 'sign-out', ['light', 'dark', 'narrow']);
 });

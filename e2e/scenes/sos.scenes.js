@@ -40,11 +40,11 @@ test('sending', async ({ api, openApp, captureScreen, consoleErrors }) => {
   await maya.patch(`/orgs/${maya.orgId}`, { plan: 'free' });
   await page.context().setOffline(false);
   await expect(page.getByText('SOS not sent')).toBeVisible();
-  await captureScreen(page, 'refused', ['light', 'narrow']);
+  await captureScreen(page, 'refused', PHONE_VARIANTS);
   await maya.patch(`/orgs/${maya.orgId}`, { plan: 'premium' });
   await getButton(page, 'Try again').click();
   await expect(page.getByText('SOS delivered')).toBeVisible();
-  await captureScreen(page, 'delivered', ['light', 'desktop']);
+  await captureScreen(page, 'delivered', ['light', 'dark', 'desktop']);
 
   const [alert] = (await maya.get('/me/sos-alerts')).items;
   await maya.post(`/orgs/${maya.orgId}/sos-alerts/${alert.id}/acknowledge`);
@@ -52,7 +52,7 @@ test('sending', async ({ api, openApp, captureScreen, consoleErrors }) => {
   await captureScreen(page, 'acknowledged');
   await maya.post(`/orgs/${maya.orgId}/sos-alerts/${alert.id}/resolve`);
   await expect(page.getByText('SOS resolved')).toBeVisible();
-  await captureScreen(page, 'resolved', ['light']);
+  await captureScreen(page, 'resolved');
 });
 
 test('ride mode and the hold', async ({ api, openApp, captureScreen }) => {
@@ -60,7 +60,7 @@ test('ride mode and the hold', async ({ api, openApp, captureScreen }) => {
   const page = await openApp({ user: sam, path: talkPath });
   await getButton(page, 'Ride mode').click();
   await expect(page.getByText('Exit')).toBeVisible();
-  await captureScreen(page, 'ride', ['light', 'narrow']);
+  await captureScreen(page, 'ride', PHONE_VARIANTS);
 
   // The gesture's timer is stretched, so that the hold lasts for the screenshot.
   await page.evaluate(() => {
@@ -85,7 +85,7 @@ test('receiving', async ({ api, openApp, captureScreen }) => {
   await maya.post(`/orgs/${maya.orgId}/locations`, { fixes: [getPosition(0, 0)] });
   const page = await openApp({ user: maya, path: '/sos-history', ...LOCATED });
   await expect(page.getByText('No past alerts')).toBeVisible();
-  await captureScreen(page, 'history-empty', ['light']);
+  await captureScreen(page, 'history-empty');
   await page.goto('/admin');
   await expect(page.getByText('SOS inbox · none open')).toBeVisible();
 
@@ -97,13 +97,13 @@ test('receiving', async ({ api, openApp, captureScreen }) => {
   await page.getByRole('button', { name: /^SOS from Sam/ }).click();
   await getButton(page, 'Acknowledge').click();
   await expect(getButton(page, 'Resolve')).toBeVisible();
-  await captureScreen(page, 'alert-acknowledged', ['light', 'narrow']);
+  await captureScreen(page, 'alert-acknowledged', PHONE_VARIANTS);
   await getButton(page, 'Minimise').click();
-  await captureScreen(page, 'inbox-acknowledged', ['light', 'desktop-dark']);
+  await captureScreen(page, 'inbox-acknowledged', ['light', 'dark', 'desktop-dark']);
 
   const longAlert = await postAlert(max, { channelKey, note: `${NOTE}. `.repeat(3) });
   await expect(page.getByText(/No position yet/)).toBeVisible();
-  await captureScreen(page, 'alert-without-position', ['light', 'narrow']);
+  await captureScreen(page, 'alert-without-position', PHONE_VARIANTS);
   await maya.post(`${longAlert.path}/acknowledge`);
   await maya.post(`${longAlert.path}/resolve`);
   const cancelledAlert = await postAlert(sam, { channelKey });
@@ -111,10 +111,10 @@ test('receiving', async ({ api, openApp, captureScreen }) => {
 
   const memberPage = await openApp({ user: max });
   await memberPage.getByRole('button', { name: /^SOS from Sam/ }).click();
-  await captureScreen(memberPage, 'alert-member', ['light']);
+  await captureScreen(memberPage, 'alert-member');
   await getButton(memberPage, 'Show on map').click();
   await expect(memberPage.getByRole('button', { name: /^Sam Reyes, SOS/ })).toBeVisible();
-  await captureScreen(memberPage, 'map', ['light']);
+  await captureScreen(memberPage, 'map');
 
   await maya.post(`${alert.path}/resolve`);
   await page.goto('/sos-history');

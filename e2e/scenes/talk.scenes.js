@@ -43,17 +43,22 @@ async function startTalking(connectSocket, user, channelKey) {
   return socket.startTransmission(channelKey);
 }
 
-test('a busy channel', async ({ api, openApp, connectSocket, captureScreen }) => {
-  const { page, channel, users } = await openChannel({ api, openApp });
-  await expect(getButton(page, 'Hold to talk')).toBeVisible();
-  await captureScreen(page, 'empty');
-
+/** Lets each of `users` but the first, who is signed in on `page`, talk for a second. */
+async function fillRecentList(connectSocket, { page, channel, users }) {
   for (const user of users.slice(1).reverse()) {
     const stopTransmission = await startTalking(connectSocket, user, channel.id);
     await expect(page.getByTestId('talk-status')).toContainText('0:01');
     await stopTransmission();
   }
-  await expect(page.getByRole('button', { name: /^Play / })).toHaveCount(3);
+  await expect(page.getByRole('button', { name: /^Play / })).toHaveCount(users.length - 1);
+}
+
+test('a busy channel', async ({ api, openApp, connectSocket, captureScreen }) => {
+  const { page, channel, users } = await openChannel({ api, openApp });
+  await expect(getButton(page, 'Hold to talk')).toBeVisible();
+  await captureScreen(page, 'empty');
+
+  await fillRecentList(connectSocket, { page, channel, users });
   await captureScreen(page, 'idle', ALL_VARIANTS);
 
   await startTalking(connectSocket, users[1], channel.id);
@@ -68,7 +73,8 @@ test('a busy channel', async ({ api, openApp, connectSocket, captureScreen }) =>
 
 test('a transmission up to its time limit', async ({ api, openApp, connectSocket, captureScreen }) => {
   const { page, channel, users } = await openChannel({ api, openApp });
-  await (await connectSocket(users[1])).joinChannel(channel.id);
+  await expect(getButton(page, 'Hold to talk')).toBeVisible();
+  await fillRecentList(connectSocket, { page, channel, users });
   await expect(getButton(page, 'Hold to talk')).toBeVisible();
 
   await page.keyboard.down('Space');
