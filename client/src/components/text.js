@@ -13,7 +13,7 @@ const VARIANT_CLASSES = {
   callout: 'text-[14px] leading-[20px]',
   caption: 'text-[13px] leading-[18px]',
   small: 'text-[12px] leading-[16px]',
-  overline: 'text-[12px] leading-[16px] font-semibold uppercase',
+  overline: 'text-[12px] leading-[16px] font-semibold uppercase tracking-[0.5px]',
 };
 
 const TONE_CLASSES = {
@@ -27,17 +27,19 @@ const TONE_CLASSES = {
   onWarning: 'text-on-warning',
 };
 
+/** Letter spacing breaks the joins of Arabic script. */
+const LETTER_SPACING_CLASSES = /tracking-\S+/g;
+
 /** Text in one of the theme's sizes (`variant`) and colours (`tone`). */
 export function Text({ variant = 'body', tone = 'default', className = '', children, ...props }) {
   const alignment = useStartAlignment(className);
   const isRightToLeft = useLayoutDirection() === 'rtl';
-  // Letter spacing breaks the joins of Arabic script.
-  const tracking = !isRightToLeft && variant === 'overline' ? 'tracking-[0.5px]' : '';
+  const classes = `${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${alignment} ${className}`;
 
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      className={`${VARIANT_CLASSES[variant]} ${TONE_CLASSES[tone]} ${alignment} ${tracking} ${className}`}
+      className={isRightToLeft ? classes.replace(LETTER_SPACING_CLASSES, '') : classes}
       {...props}
     >
       {isRightToLeft && typeof children === 'string' ? markMixedText(children) : children}

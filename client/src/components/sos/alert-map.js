@@ -6,15 +6,17 @@ import { Icon } from '~/components/icon';
 import { MapCanvas } from '~/components/map/map-canvas';
 import { getSenderName, joinDetails } from '~/components/sos/alert-text';
 import { Text } from '~/components/text';
+import { LANGUAGES } from '~/constants/languages';
 import { useLocationFormat } from '~/hooks/use-location-format';
 import { useMapTiles } from '~/hooks/use-map-tiles';
 import { createMemberEntry } from '~/location/member-status';
+import { isolateValue } from '~/utils/bidi';
 import { formatCoordinates } from '~/utils/emergency';
 import { formatRelativeTime } from '~/utils/format-time';
 
 /** Follows the sender on a small map. The coordinates below it also serve when the map cannot load. */
 export function AlertMap({ alert, fix, nowMs }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { formatAccuracy } = useLocationFormat();
   const tiles = useMapTiles();
   const mapRef = useRef(null);
@@ -50,7 +52,8 @@ export function AlertMap({ alert, fix, nowMs }) {
       {fix ? (
         <Text variant="caption" selectable className="px-3 py-2 text-center">
           {joinDetails(
-            formatCoordinates(fix),
+            // In an Arabic line, the latitude and the longitude would otherwise swap.
+            isolateValue(formatCoordinates(fix), LANGUAGES[i18n.language].direction),
             formatAccuracy(fix.accuracyM),
             formatRelativeTime(fix.recordedAtMs, nowMs, t),
           )}
