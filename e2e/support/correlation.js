@@ -1,6 +1,9 @@
 import { SAMPLE_RATE_HZ } from './speech.js';
 
 const SEGMENT_SAMPLE_COUNT = 0.4 * SAMPLE_RATE_HZ;
+/** The delay changes during a transmission, so it is measured on shorter segments. */
+const LATENCY_SEGMENT_SAMPLE_COUNT = 0.2 * SAMPLE_RATE_HZ;
+const MAX_LATENCY_MS = 2000;
 const MIN_SEGMENT_RMS = 0.02;
 /** Every offset is tried, but on every 16th sample only, which is enough to locate the peak. */
 const SEARCH_STRIDE = 16;
@@ -30,11 +33,11 @@ function findSegment(segment, signal) {
   return { offset: best.offset, correlation: getCorrelation(segment, signal, best.offset, 1) };
 }
 
-/** Splits `samples` into 400 ms segments and returns those that are not silent, as `{ offset, segment }`. */
-export function getAudibleSegments(samples) {
-  return Array.from({ length: Math.floor(samples.length / SEGMENT_SAMPLE_COUNT) }, (_, index) => {
-    const offset = index * SEGMENT_SAMPLE_COUNT;
-    return { offset, segment: samples.subarray(offset, offset + SEGMENT_SAMPLE_COUNT) };
+/** Splits `samples` into segments and returns those that are not silent, as `{ offset, segment }`. */
+export function getAudibleSegments(samples, sampleCount = SEGMENT_SAMPLE_COUNT) {
+  return Array.from({ length: Math.floor(samples.length / sampleCount) }, (_, index) => {
+    const offset = index * sampleCount;
+    return { offset, segment: samples.subarray(offset, offset + sampleCount) };
   }).filter(({ segment }) => Math.hypot(...segment) / Math.sqrt(segment.length) >= MIN_SEGMENT_RMS);
 }
 
@@ -48,10 +51,17 @@ export function measureCorrelation(samples, reference) {
 
 /** Returns each segment's delay from the `microphone` recording to the `output` recording, in milliseconds. */
 export function measureLatenciesMs(microphone, output) {
-  return getAudibleSegments(output.samples).map(
-    ({ offset, segment }) =>
-      output.getTimeMs(offset) - microphone.getTimeMs(findSegment(segment, microphone.samples).offset),
-  );
+  const startMs = microphone.getTimeMs(0);
+  const toSampleIndex = (timeMs) => Math.max(0, Math.round(((timeMs - startMs) * SAMPLE_RATE_HZ) / 1000));
+
+  return getAudibleSegments(output.samples, LATENCY_SEGMENT_SAMPLE_COUNT)
+    .map(({ offset, segment }) => ({ playedAtMs: output.getTimeMs(offset), segment }))
+    .filter(({ playedAtMs }) => playedAtMs >= startMs)
+    .map(({ playedAtMs, segment }) => {
+      const startIndex = toSampleIndex(playedAtMs - MAX_LATENCY_MS);
+      const candidates = microphone.samples.subarray(startIndex, toSampleIndex(playedAtMs) + segment.length);
+      return playedAtMs - microphone.getTimeMs(startIndex + findSegment(segment, candidates).offset);
+    });
 }
 
 /** Returns the median of `measureLatenciesMs`. */

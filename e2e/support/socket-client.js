@@ -8,8 +8,7 @@ const FRAME_DURATION_MS = 20;
 const FRAME_SAMPLE_COUNT = (SAMPLE_RATE_HZ * FRAME_DURATION_MS) / 1000;
 const IDLE_HEARTBEAT_INTERVAL_MS = 10_000;
 
-function encodeSpeechPayloads() {
-  const samples = readSpeechSamples();
+function encodeSpeechPayloads(samples) {
   const encoder = new Encoder({ channels: 1, sample_rate: SAMPLE_RATE_HZ, application: 'voip' });
   return Array.from({ length: Math.floor(samples.length / FRAME_SAMPLE_COUNT) }, (_, index) => {
     const frame = samples.slice(index * FRAME_SAMPLE_COUNT, (index + 1) * FRAME_SAMPLE_COUNT);
@@ -49,9 +48,9 @@ export async function connectSocketClient({ apiUrl, token, orgId }) {
     return waitForEvent(expectedFields, events.length);
   }
 
-  /** Takes the floor and streams the speech fixture. Resolves to a function that releases the floor. */
-  async function startTransmission(channelKey) {
-    const payloads = encodeSpeechPayloads();
+  /** Takes the floor and streams `samples` in a loop. Resolves to a function that releases the floor. */
+  async function startTransmission(channelKey, samples = readSpeechSamples()) {
+    const payloads = encodeSpeechPayloads(samples);
     await exchangeEvent({ type: 'floor.request', channelKey }, { type: 'floor.granted', channelKey });
     const startedAtMs = performance.now();
     let seq = 0;

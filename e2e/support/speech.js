@@ -10,9 +10,9 @@ export const SPEECH_PATH = path.resolve(
 
 const DATA_CHUNK_HEADER_BYTES = 8;
 
-/** Returns the samples of the speech that the fake microphone plays in a loop. */
-export function readSpeechSamples() {
-  const file = readFileSync(SPEECH_PATH);
+/** Returns the samples of a WAV file; by default, of the speech that the fake microphone plays in a loop. */
+export function readSpeechSamples(filePath = SPEECH_PATH) {
+  const file = readFileSync(filePath);
   const dataOffset = file.indexOf('data');
   const sampleCount = file.readUInt32LE(dataOffset + 4) / Int16Array.BYTES_PER_ELEMENT;
   return Int16Array.from({ length: sampleCount }, (_, index) =>
