@@ -4,6 +4,7 @@ from collections.abc import Iterable
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import raiseload
 
 from walkie.errors import ChannelNotFoundError, NotAMemberError
 from walkie.models import (
@@ -95,7 +96,12 @@ class OrganisationAccess:
 async def load_access(session: AsyncSession, *, org_id: str) -> OrganisationAccess:
     open_sessions = await direct_sessions.list_open_sessions(session, DirectSession.org_id == org_id)
     return OrganisationAccess(
-        active_memberships=await memberships.list_active_memberships(session, org_id=org_id),
+        active_memberships=await session.scalars(
+            # No rule reads a profile, and building one for each member would hold up the event loop.
+            memberships.ACTIVE_MEMBERSHIPS.where(Membership.org_id == org_id).options(
+                raiseload(Membership.user)
+            )
+        ),
         channels=await session.scalars(select(Channel).where(Channel.org_id == org_id).order_by(Channel.id)),
         access_rows=await session.scalars(
             select(ChannelAccess).join(Channel).where(Channel.org_id == org_id)
