@@ -46,9 +46,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         database=database,
         presence=realtime.hub,
         mailer=mailer,
-        push_delivery=PushDelivery(
-            database=database, clock=adapters.clock, presence=realtime.hub, sender=adapters.push_sender
-        ),
+        push_delivery=PushDelivery(database=database, clock=adapters.clock, sender=adapters.push_sender),
         rate_limiter=RateLimiter(store, adapters.clock),
         location_writer=LocationWriter(database, adapters.clock),
     )

@@ -123,6 +123,7 @@ ROUTE_TABLE = [
 
     # SOS and push. The team's member is the sender.
     Row((204, 204, 204, 204, 204, 401), "POST /devices", {"token": "{user_id}", "platform": "ios"}),
+    Row((204, 204, 204, 204, 204, 401), "POST /push-receipts", {"type": "direct.ringing", "sessionId": "x"}),
     Row((200, 200, 200, 200, 200, 401), "GET /me/sos-alerts"),
     Row((200, 200, 200, 403, 403, 401), f"GET {ORG}/sos-alerts"),
     Row((201, 201, 201, 403, 403, 401), f"POST {ORG}/sos-alerts", {"id": "{alert_id}"}),

@@ -1,7 +1,10 @@
 from datetime import timedelta
 
+import pytest
+
 from tests.support.sockets import hold_floor
 from tests.support.sos import change_alert, send_alert
+from walkie.limits import PUSH_RECEIPT_TIMEOUT
 
 
 async def call_member(team, kind="direct"):
@@ -25,7 +28,7 @@ async def test_missed_broadcast_gives_sender_and_duration(team, clock, sockets, 
 async def test_offline_callee_is_rung(team, deliver_pushes):
     call = await call_member(team, "adminCall")
 
-    [payload] = await deliver_pushes()
+    [payload] = await deliver_pushes(PUSH_RECEIPT_TIMEOUT)
 
     assert (payload["title"], payload["priority"]) == ("Admin call", "high")
     assert payload["data"] == {
@@ -36,17 +39,38 @@ async def test_offline_callee_is_rung(team, deliver_pushes):
     }
 
 
-async def test_connected_callee_gets_no_push(team, sockets, deliver_pushes):
+async def test_open_socket_does_not_stop_a_phone_from_ringing(team, sockets, deliver_pushes):
+    await team.member.post("/devices", json={"token": "phone", "platform": "ios"})
     await sockets.connect(team.member, team.org_id)
     await call_member(team)
 
-    assert await deliver_pushes() == []
+    [payload] = await deliver_pushes(PUSH_RECEIPT_TIMEOUT)
+
+    assert [device["token"] for device in payload["devices"]] == ["phone"]
+
+
+@pytest.mark.parametrize(
+    ("receipt_type", "expected_tokens"),
+    [("direct.ringing", {"tablet"}), ("direct.missed", {"phone", "tablet"})],
+)
+async def test_receipt_excludes_one_device_from_one_push(
+    server, team, deliver_pushes, receipt_type, expected_tokens
+):
+    tablet = await server.sign_in(team.member.email)
+    await tablet.post("/devices", json={"token": "tablet", "platform": "ios"})
+    await team.member.post("/devices", json={"token": "phone", "platform": "ios"})
+    call = await call_member(team)
+
+    await team.member.post("/push-receipts", json={"type": receipt_type, "sessionId": call["id"]})
+
+    [payload] = await deliver_pushes(PUSH_RECEIPT_TIMEOUT)
+    assert {device["token"] for device in payload["devices"]} == expected_tokens
 
 
 async def test_missed_call_replaces_an_undelivered_ring(team, clock, sockets, gateway, deliver_pushes):
     gateway.status = 503
     await call_member(team)
-    await deliver_pushes()
+    await deliver_pushes(PUSH_RECEIPT_TIMEOUT)
     clock.advance(timedelta(seconds=30))
     await sockets.wait_until_idle()
     await deliver_pushes()
@@ -58,7 +82,8 @@ async def test_missed_call_replaces_an_undelivered_ring(team, clock, sockets, ga
     ]
 
 
-async def test_sender_is_told_of_the_acknowledgement(team, deliver_pushes):
+async def test_sender_is_told_of_the_acknowledgement_despite_an_open_socket(team, sockets, deliver_pushes):
+    await sockets.connect(team.member, team.org_id)
     alert = await send_alert(team)
     await deliver_pushes()
 
@@ -66,6 +91,18 @@ async def test_sender_is_told_of_the_acknowledgement(team, deliver_pushes):
 
     payload = (await deliver_pushes())[-1]
     assert (payload["userIds"], payload["title"]) == ([team.member.id], "Olive Owner has seen your SOS")
+
+
+async def test_sender_is_told_of_the_resolution(team, deliver_pushes):
+    alert = await send_alert(team)
+    await change_alert(team.owner, alert, "acknowledge")
+    await deliver_pushes()
+
+    await change_alert(team.owner, alert, "resolve")
+
+    payload = (await deliver_pushes())[-1]
+    assert payload["data"]["type"] == "sos.closed"
+    assert team.member.id in payload["userIds"]
 
 
 async def test_each_recipient_reads_their_own_language(team, deliver_pushes):

@@ -39,6 +39,8 @@ class OutgoingPush(OutboxEntry):
     # The id of the alert, call or broadcast.
     subject_id: Mapped[str] = mapped_column(index=True)
     user_ids: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    # The sessions whose app has presented the subject itself, and whose device needs no push.
+    receipt_session_ids: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
     is_sos: Mapped[bool]
     title: Mapped[str]
     body: Mapped[str]

@@ -33,11 +33,14 @@ async def register_device(
     )
 
 
-async def list_devices(session: AsyncSession, *, user_ids: Sequence[str], now: datetime) -> list[PushDevice]:
+async def list_devices(
+    session: AsyncSession, *, user_ids: Sequence[str], excluded_session_ids: Sequence[str], now: datetime
+) -> list[PushDevice]:
     rows = await session.scalars(
         select(Device)
         .join(UserSession, UserSession.id == Device.session_id)
         .where(Device.user_id.in_(user_ids), UserSession.expires_at > now)
+        .where(Device.session_id.not_in(excluded_session_ids))
         .order_by(Device.user_id, Device.registered_at)
     )
     return [PushDevice(user_id=row.user_id, token=row.token, platform=row.platform) for row in rows]

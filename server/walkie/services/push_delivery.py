@@ -9,7 +9,6 @@ from walkie.models import Membership, OutgoingPush
 from walkie.services import devices, memberships
 from walkie.services.events import DomainEvent, PushQueued
 from walkie.services.outbox import Outbox
-from walkie.services.presence import PresenceReader
 
 RETRY_DELAYS = tuple(timedelta(seconds=seconds) for seconds in (2, 5, 15, 30, 60))
 SOS_RETRY_DELAYS = tuple(timedelta(seconds=seconds) for seconds in (1, 2, 5, 10))
@@ -20,12 +19,9 @@ ATTEMPT_TIMEOUT = timedelta(seconds=15)
 class PushDelivery:
     """Sends the outbox's pushes. SOS pushes have their own workers, so that they never wait for others."""
 
-    def __init__(
-        self, *, database: Database, clock: Clock, presence: PresenceReader, sender: PushSender | None
-    ) -> None:
+    def __init__(self, *, database: Database, clock: Clock, sender: PushSender | None) -> None:
         self._database = database
         self._clock = clock
-        self._presence = presence
         self._sender = sender
         create_outbox = partial(
             Outbox[OutgoingPush],
@@ -58,8 +54,7 @@ class PushDelivery:
     async def _deliver(self, push: OutgoingPush) -> None:
         if self._sender is None:
             return
-        # A connected app notifies from the socket's event. An SOS does not trust a socket to be alive.
-        online_user_ids = set() if push.is_sos else await self._presence.get_online_user_ids(push.org_id)
+        # Presence is not consulted: a socket can be half-open, or belong to another of the user's devices.
         # Recipients and tokens are read for each attempt, so that a retry respects a removal or a sign-out.
         async with self._database.begin() as session:
             member_ids = await session.scalars(
@@ -67,8 +62,13 @@ class PushDelivery:
                     Membership.org_id == push.org_id, Membership.user_id.in_(push.user_ids)
                 )
             )
-            user_ids = sorted(set(member_ids) - online_user_ids)
-            user_devices = await devices.list_devices(session, user_ids=user_ids, now=self._clock.get_time())
+            user_ids = sorted(member_ids)
+            user_devices = await devices.list_devices(
+                session,
+                user_ids=user_ids,
+                excluded_session_ids=push.receipt_session_ids,
+                now=self._clock.get_time(),
+            )
         if user_ids:
             message = PushMessage(
                 id=f"{push.subject_id}.{push.id}",

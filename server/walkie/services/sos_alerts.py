@@ -257,6 +257,8 @@ async def _announce_change(
     viewer_ids = await sos_visibility.list_viewer_ids(session, alert=alert)
     _queue_state_event(session, response, viewer_ids)
     if push_kind:
+        # The sender made every change but the resolution, and must learn of that one too.
+        is_resolved = alert.state is SosState.RESOLVED
         await pushes.discard_pushes(session, subject_id=alert.id)
         await pushes.queue_push(
             session,
@@ -264,7 +266,7 @@ async def _announce_change(
             org_id=alert.org_id,
             sender_id=alert.user_id,
             subject_id=alert.id,
-            user_ids=[user_id for user_id in viewer_ids if user_id != alert.user_id],
+            user_ids=[user_id for user_id in viewer_ids if is_resolved or user_id != alert.user_id],
             text_key=f"sos{alert.state.title()}",
             text_values={"organisation": alert.organisation.name},
             now=now,
