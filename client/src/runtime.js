@@ -54,8 +54,8 @@ export function createRuntime(adapters) {
   runtime.locationSharing = startLocationSharing(runtime);
   runtime.navigation = createNavigation(runtime);
   runtime.directTalk = startDirectTalk(runtime);
-  startDispatch(runtime);
   runtime.sos = startSos(runtime);
+  startDispatch(runtime);
   startNotificationRouting(runtime);
   return runtime;
 }

@@ -10,6 +10,7 @@ import { InviteBanner } from '~/components/sign-in/invite-banner';
 import { ProductIntro } from '~/components/sign-in/product-intro';
 import { ServerDialog } from '~/components/sign-in/server-dialog';
 import { SignInOptions } from '~/components/sign-in/sign-in-options';
+import { UnsentAlertNotice } from '~/components/sos/unsent-alert-notice';
 import { useRuntime } from '~/contexts/runtime-context';
 import { useIsWide } from '~/hooks/use-is-wide';
 import { useSettings } from '~/hooks/use-settings';
@@ -27,6 +28,7 @@ export default function SignInScreen() {
 
   return (
     <Screen width="full">
+      <UnsentAlertNotice />
       <View
         className={`w-full grow justify-center self-center pt-2 ${isWide ? 'max-w-[920px] flex-row items-center gap-16 px-6' : 'max-w-[440px] gap-4'}`}
       >

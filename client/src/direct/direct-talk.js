@@ -7,6 +7,7 @@ import { createEmitter } from '~/utils/emitter';
 import { createCallTracker } from './call-tracker';
 import { selectCalls } from './calls';
 import { startCallNotices } from './call-notices';
+import { startCallReceipts } from './call-receipts';
 import { startRinger } from './ringer';
 
 /**
@@ -152,5 +153,6 @@ export function startDirectTalk(runtime) {
   };
   startRinger(runtime, directTalk);
   startCallNotices(runtime, tracker);
+  startCallReceipts(runtime, tracker);
   return directTalk;
 }

@@ -7,7 +7,7 @@ import { loadSupervisorName } from './supervisor-name';
 
 /** Applies a supervisor's "Move to channel" once no transmission is in progress, and says who made it. */
 export function startChannelMoves(runtime) {
-  const { radio, store, queryClient, api, adapters, i18n } = runtime;
+  const { radio, store, queryClient, api, adapters, i18n, sos } = runtime;
   /** `message` is set once the names have loaded. */
   let pendingMove = null;
 
@@ -35,6 +35,8 @@ export function startChannelMoves(runtime) {
     // The server repeats an unacknowledged move at the next connect.
     if (connection !== 'online') pendingMove = null;
     if (!pendingMove?.message || transmit.phase !== 'idle') return;
+    // A change of screen would end a hold on the SOS button.
+    if (sos.hold.getStartTimeMs() !== null) return;
     const { orgId, channelId, message } = pendingMove;
     pendingMove = null;
     if (getSelectedChannelId(store.getState()) !== channelId) {
@@ -55,4 +57,5 @@ export function startChannelMoves(runtime) {
     applyPendingMove();
   });
   radio.subscribe(applyPendingMove);
+  sos.hold.subscribe(applyPendingMove);
 }

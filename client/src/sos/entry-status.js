@@ -25,8 +25,8 @@ export function getAccountEntries(state, { userId, serverUrl }) {
   return state.sosQueue.entries.filter((entry) => entry.userId === userId && entry.serverUrl === serverUrl);
 }
 
-/** Returns the newest of `entries` that its sender should see, or null. */
+/** Returns the newest of `entries` that its sender should see, or null. An older alert never hides a refusal. */
 export function findVisibleEntry(entries) {
   const visibleEntries = entries.filter((entry) => getEntryStatus(entry) !== 'withdrawn');
-  return visibleEntries.findLast((entry) => !isEntryFinished(entry)) ?? visibleEntries.at(-1) ?? null;
+  return visibleEntries.findLast(({ alert }) => !alert?.closedAt) ?? visibleEntries.at(-1) ?? null;
 }

@@ -7,5 +7,5 @@ import { startSosReceiver } from './sos-receiver';
 export function startSos(runtime) {
   const queue = startSosQueue(runtime);
   startSenderFeedback(runtime, queue);
-  return { queue, hold: createSosHold(runtime.adapters), receiver: startSosReceiver(runtime) };
+  return { queue, hold: createSosHold(runtime), receiver: startSosReceiver(runtime) };
 }

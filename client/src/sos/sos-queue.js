@@ -1,17 +1,28 @@
 import { KEY_PREFIX } from 'redux-persist';
 import { v4 as createUuid } from 'uuid';
 
-import { cacheAlert, isAlertActive, localiseAlert } from '~/api/sos-alerts';
+import { cacheAlert, getAlertTimeMs, isAlertActive, localiseAlert } from '~/api/sos-alerts';
+import { SOS_REPEAT_INTERVAL_MS } from '~/constants/sos';
 import { updateSettings } from '~/redux/settings-slice';
 import { addSosEntry, removeSosEntry, sosQueueSlice, updateSosEntry } from '~/redux/sos-queue-slice';
 import { showToast } from '~/redux/toasts-slice';
 
-import { getAccountEntries, getEntryStatus, isEntryFinished } from './entry-status';
+import { getAccountEntries, getEntryStatus, isEntryFinished, isEntryUnsent } from './entry-status';
 import { createPositionReporter } from './position-reporter';
 import { createSosDelivery } from './sos-delivery';
 
-/** A second hold in these states would add nothing: nobody has responded to the first. */
-const UNANSWERED_STATUSES = ['sending', 'queued', 'delivered'];
+/**
+ * Returns true when a second hold would add nothing to `entry`. An older delivery does not count: it may have
+ * been overlooked, or resolved while this device was offline.
+ */
+function isRepeatedHold(entry, nowMs) {
+  if (isEntryUnsent(entry)) return true;
+  return (
+    entry.isFromThisDevice &&
+    getEntryStatus(entry) === 'delivered' &&
+    nowMs - getAlertTimeMs(entry.alert, 'receivedAt') < SOS_REPEAT_INTERVAL_MS
+  );
+}
 
 /** Starts the queue of the user's own alerts. It works with no screen mounted. */
 export function startSosQueue(runtime) {
@@ -82,9 +93,7 @@ export function startSosQueue(runtime) {
   /** Queues an alert and sends it at once. It waits neither for the disk nor for a position. */
   function sendAlert({ orgId, channelKey = null }) {
     const entries = getEntries();
-    if (
-      entries.some((entry) => entry.orgId === orgId && UNANSWERED_STATUSES.includes(getEntryStatus(entry)))
-    ) {
+    if (entries.some((entry) => entry.orgId === orgId && isRepeatedHold(entry, clock.now()))) {
       dispatch(showToast({ message: i18n.t('sos.own.alreadyActive') }));
     } else {
       entries.filter(isEntryFinished).forEach(({ id }) => dispatch(removeSosEntry(id)));

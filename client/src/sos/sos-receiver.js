@@ -2,10 +2,12 @@ import { QueryObserver } from '@tanstack/react-query';
 
 import { getOrganisationsQuery } from '~/api/organisations';
 import { cacheAlert, getCurrentAlertsQuery, isAlertActive } from '~/api/sos-alerts';
+import { SOS_POLL_INTERVAL_MS } from '~/constants/sos';
 import { ROUTED_TOPIC } from '~/navigation/notification-routing';
 import { showToast } from '~/redux/toasts-slice';
 import { createEmitter } from '~/utils/emitter';
 import { isSupervisor } from '~/utils/permissions';
+import { createTimeout } from '~/utils/timeout';
 
 /** A change to one of these can change which alerts the user may see. */
 const ACCESS_RESOURCES = ['organisations', 'channels'];
@@ -21,6 +23,7 @@ export function startSosReceiver(runtime) {
   const changes = createEmitter();
   const alertsQuery = getCurrentAlertsQuery(runtime);
   const organisationsQuery = getOrganisationsQuery(api);
+  const pollTimeout = createTimeout(adapters.clock);
   let snapshot = { alerts: [], presentedIds: [] };
   let subscriptions = [];
   let stopAlarm = null;
@@ -47,7 +50,9 @@ export function startSosReceiver(runtime) {
 
   function announceAlert(alert) {
     if (!stopAlarm) {
-      radio.playTone('sos');
+      // One round of the alarm, which unlike a tone sounds with tones turned off.
+      const stopRepeating = radio.startAlarm('sos');
+      stopRepeating();
       adapters.haptics.play('warning');
     }
     if (adapters.appState.isActive()) return;
@@ -102,7 +107,25 @@ export function startSosReceiver(runtime) {
   }
 
   const refreshAlerts = () => queryClient.invalidateQueries({ queryKey: alertsQuery.queryKey });
+
+  /** Without a socket, as behind a proxy that refuses one, the list is the only source of alerts. */
+  function updatePolling() {
+    const isNeeded =
+      session.getSnapshot().status === 'signedIn' && radio.getSnapshot().connection !== 'online';
+    if (!isNeeded) pollTimeout.cancel();
+    else if (!pollTimeout.isPending()) pollTimeout.start(pollAlerts, SOS_POLL_INTERVAL_MS);
+  }
+
+  function pollAlerts() {
+    refreshAlerts();
+    updatePolling();
+  }
+
   session.subscribe(followSession);
+  session.subscribe(updatePolling);
+  radio.subscribe(updatePolling);
+  // A push shows no banner in the foreground, and the socket may be half-open.
+  if (adapters.push.isSupported) adapters.push.onReceive(({ type }) => type === 'sos' && refreshAlerts());
   radio.onEvent('sos.state', ({ alert }) => cacheAlert(runtime, alert));
   radio.onEvent('resource.changed', ({ resource }) => ACCESS_RESOURCES.includes(resource) && refreshAlerts());
   // A new socket is sent the active alerts, but not the closure of those that were fetched before it opened.

@@ -91,3 +91,14 @@ test('a move applies when the names cannot be loaded', async () => {
   expect(device.getChannelId()).toBe('ch_north');
   expect(device.getToasts()).toEqual(['A supervisor moved you to another channel']);
 });
+
+test('a move waits for the end of a hold on the SOS button', async () => {
+  const device = await createDevice();
+  device.runtime.sos.hold.start();
+
+  await device.receiveEvent(MOVE);
+  expect(device.getChannelId()).toBe(CHANNEL_ID);
+  device.runtime.sos.hold.stop();
+
+  expect(device.getChannelId()).toBe('ch_north');
+});

@@ -4,6 +4,7 @@ import { createEmitter } from '~/utils/emitter';
 export function createFakePush({ launchData } = {}) {
   const deviceChanges = createEmitter();
   const presses = createEmitter();
+  const arrivals = createEmitter();
   let device = { token: 'device-token', platform: 'ios' };
   return {
     isSupported: true,
@@ -13,6 +14,8 @@ export function createFakePush({ launchData } = {}) {
       if (launchData) listener(launchData);
       return presses.subscribe(listener);
     },
+    onReceive: arrivals.subscribe,
+    receive: arrivals.emit,
     press: presses.emit,
     replaceToken(token) {
       device = { ...device, token };

@@ -31,6 +31,7 @@ export async function createTestRuntime({
     'POST /auth/refresh': { token: TOKEN },
     'POST /devices': null,
     'PUT /me/language': null,
+    'POST /push-receipts': null,
     'GET /orgs/:orgId/direct-sessions': { items: [], unseenMissedCount: 0 },
     'GET /me': user,
     'GET /me/sos-alerts': { items: [] },

@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { dropConnection, refuse } from '../fakes/http';
 import { buildLocation, createFakeLocation } from '../fakes/location';
+import { buildDirectSession } from '../helpers/direct-server';
 import { buildOrganisation, CHANNEL_ID } from '../helpers/fixtures';
 import { pressButton, typeInto } from '../helpers/interactions';
 import { renderApp } from '../helpers/render-app';
@@ -33,6 +35,11 @@ async function fireHold(...states) {
       states.map((state) => ({ state })),
     ),
   );
+}
+
+async function startHold() {
+  await findSosButton();
+  await act(async () => getByGestureTestId('sos-hold').handlers.onBegin());
 }
 
 async function renderSender({ routes, ...options } = {}) {
@@ -72,6 +79,59 @@ describe('sending', () => {
 
     expect(screen.getByText(/^Nothing was sent/)).toBeOnTheScreen();
     expect(http.getRequests(CREATE)).toEqual([]);
+  });
+
+  test('a hold that loses its screen says that nothing was sent', async () => {
+    await renderApp({ url: TALK_URL });
+    await startHold();
+
+    await act(async () => router.replace('/settings'));
+
+    expect(screen.getByText(/^Nothing was sent/)).toBeOnTheScreen();
+  });
+
+  test('an incoming call does not cover a hold', async () => {
+    const { adapters } = await renderApp({ url: TALK_URL });
+    await act(async () => adapters.socket.current.accept());
+    await startHold();
+
+    await act(async () =>
+      adapters.socket.current.receive({ type: 'direct.state', session: buildDirectSession() }),
+    );
+    expect(screen.queryByTestId('call-dialog')).toBeNull();
+    await act(async () => getByGestureTestId('sos-hold').handlers.onFinalize());
+
+    expect(screen.getByTestId('call-dialog')).toBeOnTheScreen();
+  });
+
+  test("a hold during a direct talk alerts the sender's channel", async () => {
+    const session = buildDirectSession({ state: 'active', acceptedAt: '2027-01-11T09:00:00Z' });
+    const { adapters, http } = await renderApp({
+      url: `/direct-sessions/${session.id}`,
+      settings: { selectedChannelIds: { [session.orgId]: CHANNEL_ID } },
+      routes: { ...ACCEPTING_ROUTES, 'GET /direct-sessions/:id/transmissions': { items: [] } },
+    });
+    await act(async () => adapters.socket.current.accept());
+    await act(async () => adapters.socket.current.receive({ type: 'direct.state', session }));
+
+    await fireHold(State.BEGAN, State.ACTIVE, State.END);
+
+    expect(http.getRequests(CREATE)[0].body.channelKey).toBe(CHANNEL_ID);
+  });
+
+  test('the only supervisor is not told to wait for a supervisor', async () => {
+    await renderSender();
+
+    expect(await screen.findByText(/^There is no other supervisor/)).toBeOnTheScreen();
+  });
+
+  test('the sign-in screen reports an alert that a revoked session has left unsent', async () => {
+    await renderSender({
+      routes: { [CREATE]: refuse(401, 'session_invalid'), 'GET /auth/providers': { items: [] } },
+    });
+
+    expect(await screen.findByText(/^You were signed out before your SOS/)).toBeOnTheScreen();
+    expect(queryButton('Call 112')).toBeOnTheScreen();
   });
 
   test('a screen reader sends after a confirmation', async () => {

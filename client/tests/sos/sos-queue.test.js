@@ -168,7 +168,7 @@ test('keeps a refused alert on screen and stops retrying', async () => {
   expect([phone.getStatus(), phone.http.getRequests(CREATE).length]).toEqual(['refused', 1]);
 });
 
-test('a second hold adds no alert until the first is acknowledged', async () => {
+test('a prompt second hold adds no alert unless the first is acknowledged', async () => {
   const phone = await startPhone();
   await phone.sendAlert();
   await phone.sendAlert();
@@ -179,6 +179,52 @@ test('a second hold adds no alert until the first is acknowledged', async () => 
   await phone.sendAlert();
 
   expect(phone.http.getRequests(CREATE)).toHaveLength(2);
+});
+
+test('a later hold is queued, because the first alert may have been resolved unnoticed', async () => {
+  const phone = await startPhone();
+  await phone.sendAlert();
+  phone.http.setRoutes(OFFLINE_ROUTES);
+  await phone.advanceClock(30_000);
+
+  await phone.sendAlert();
+
+  expect(phone.getStatus()).toBe('queued');
+});
+
+test('an acknowledged alert does not hide the refusal of a newer one', async () => {
+  const phone = await startPhone({ routes: { [CREATE]: answerWithOwnAlert(ACKNOWLEDGED) } });
+  await phone.sendAlert();
+  phone.http.setRoutes({ [CREATE]: refuse(403, 'premium_required') });
+
+  await phone.sendAlert();
+
+  expect(phone.getStatus()).toBe('refused');
+});
+
+test('a locked phone reports that a revoked session has left the alert unsent', async () => {
+  const phone = await startPhone({ routes: OFFLINE_ROUTES });
+  await phone.sendAlert();
+  phone.adapters.appState.setActive(false);
+  phone.http.setRoutes({ [CREATE]: refuse(401, 'session_invalid') });
+
+  await phone.advanceClock(5000);
+
+  expect(phone.adapters.notifications.shown.get('sos.own').title).toBe('SOS not sent');
+});
+
+test('a change of status in the foreground removes the notification of the earlier status', async () => {
+  const phone = await startPhone({ routes: OFFLINE_ROUTES });
+  const { appState, notifications } = phone.adapters;
+  appState.setActive(false);
+  await phone.sendAlert();
+  expect(notifications.shown.get('sos.own').title).toBe('SOS queued');
+  phone.http.setRoutes(ACCEPTING_ROUTES);
+
+  appState.setActive(true);
+  await flushWork();
+
+  expect(notifications.shown.has('sos.own')).toBe(false);
 });
 
 test('a note written offline follows the alert', async () => {

@@ -37,8 +37,9 @@ test("a supervisor's alarm repeats, off duty and minimised too, until anyone ack
   expect(phone.isAlarmRepeating()).toBe(false);
 });
 
-test('a member hears the alarm once', async () => {
-  const phone = await startPhone({ organisation: buildOrganisation({ role: 'member' }) });
+test('a member hears the alarm once, also with tones off', async () => {
+  const organisation = buildOrganisation({ role: 'member' });
+  const phone = await startPhone({ organisation, settings: { tonesOn: false } });
 
   phone.receiveAlert();
 
@@ -109,6 +110,27 @@ test('an alert that closed during a disconnection disappears on reconnecting', a
   await flushWork();
 
   expect(phone.getSnapshot().alerts).toEqual([]);
+});
+
+test('an alert arrives without a socket', async () => {
+  const phone = await startPhone();
+  phone.adapters.socket.current.drop();
+  phone.http.setRoutes({ 'GET /me/sos-alerts': { items: [buildAlert()] } });
+
+  phone.adapters.clock.advance(15_000);
+  await flushWork();
+
+  expect(phone.getSnapshot().presentedIds).toEqual(['alert-1']);
+});
+
+test('a push in the foreground presents an alert that a half-open socket has lost', async () => {
+  const phone = await startPhone();
+  phone.http.setRoutes({ 'GET /me/sos-alerts': { items: [buildAlert()] } });
+
+  phone.adapters.push.receive({ type: 'sos' });
+  await flushWork();
+
+  expect(phone.getSnapshot().presentedIds).toEqual(['alert-1']);
 });
 
 test('the latest version wins in any order of events', async () => {

@@ -9,6 +9,7 @@ import { PAGE_PADDING } from '~/constants/theme';
 import { useDirectTalk } from '~/hooks/use-direct-talk';
 import { useNavigationRequests } from '~/hooks/use-navigation-requests';
 import { useRadio } from '~/hooks/use-radio';
+import { useSosHold } from '~/hooks/use-sos-hold';
 
 /** Shows the user's calls above every signed-in screen: a ringing one as a dialog, any other as a bar. */
 export function CallFrame({ children }) {
@@ -16,10 +17,12 @@ export function CallFrame({ children }) {
   const pathname = usePathname();
   const insets = useSafeAreaInsets();
   const isTransmitting = useRadio(({ transmit }) => transmit.phase !== 'idle');
+  const isSosHeld = useSosHold() !== null;
   useNavigationRequests();
 
-  // A dialog would cover the PTT button under the user's finger, so it waits for the release.
-  const dialogCall = isTransmitting ? null : [incoming, outgoing].find((call) => call && !call.isMinimised);
+  // A dialog would cover the PTT or SOS button under the user's finger, so it waits for the release.
+  const dialogCall =
+    isTransmitting || isSosHeld ? null : [incoming, outgoing].find((call) => call && !call.isMinimised);
   const isActiveCallShown = active && pathname === `/direct-sessions/${active.id}`;
   const barCall =
     [incoming, outgoing].find((call) => call?.isMinimised) ?? (isActiveCallShown ? null : active);

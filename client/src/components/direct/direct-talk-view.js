@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { useDirectTransmissions } from '~/api/direct-sessions';
 import { Button } from '~/components/button';
@@ -8,6 +9,7 @@ import { Card } from '~/components/card';
 import { CallSubtitle } from '~/components/direct/call-subtitle';
 import { Header } from '~/components/header';
 import { Screen } from '~/components/screen';
+import { SosButton } from '~/components/sos/sos-button';
 import { AudioRouteControl } from '~/components/talk/audio-route-control';
 import { RecentList } from '~/components/talk/recent-list';
 import { TalkControl } from '~/components/talk/talk-control';
@@ -17,6 +19,7 @@ import { useRuntime } from '~/contexts/runtime-context';
 import { useBottomInset } from '~/hooks/use-bottom-inset';
 import { useCallPeer } from '~/hooks/use-call-peer';
 import { useRadio } from '~/hooks/use-radio';
+import { getSelectedChannelId } from '~/redux/settings-slice';
 import { navigateBack } from '~/utils/navigate-back';
 
 /** The two-person talk screen of an active `call`. */
@@ -24,6 +27,7 @@ export function DirectTalkView({ call }) {
   const { t } = useTranslation();
   const { directTalk } = useRuntime();
   const bottomInset = useBottomInset();
+  const channelId = useSelector(getSelectedChannelId);
   const { name } = useCallPeer(call);
   const transmissionsQuery = useDirectTransmissions(call.id);
   const replayControl = useReplayControl(call.id);
@@ -47,6 +51,7 @@ export function DirectTalkView({ call }) {
             label={t('direct.end')}
             onPress={endCall}
           />
+          <SosButton channelKey={channelId} />
         </Header>
       }
     >

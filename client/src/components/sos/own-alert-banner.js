@@ -1,6 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getMembersQuery } from '~/api/members';
 import { getAlertTimeMs } from '~/api/sos-alerts';
 import { OwnAlertDialog } from '~/components/sos/own-alert-dialog';
 import { StatusStrip } from '~/components/sos/status-strip';
@@ -11,6 +13,7 @@ import { useLocationSharing } from '~/hooks/use-location-sharing';
 import { useNow } from '~/hooks/use-now';
 import { getEntryStatus, isEntryFinished, isEntryUnsent } from '~/sos/entry-status';
 import { getEntryText } from '~/sos/entry-text';
+import { isSupervisor } from '~/utils/permissions';
 
 const COUNTDOWN_INTERVAL_MS = 250;
 
@@ -33,6 +36,11 @@ function getCancelLabel(entry, nowMs, t) {
   return secondsLeft > 0 ? t('sos.own.cancelWithin', { seconds: secondsLeft }) : null;
 }
 
+function useIsOnlySupervisor({ orgId, userId }) {
+  const { data: members } = useQuery({ ...getMembersQuery(useRuntime().api, orgId), enabled: false });
+  return members?.filter(isSupervisor).every((member) => member.userId === userId) ?? false;
+}
+
 /**
  * Tells the sender whether help has seen their alert. Its first row, which only opens the details, appears
  * where the SOS button was, so that a second touch there cannot cancel the alert.
@@ -46,7 +54,8 @@ export function OwnAlertBanner({ entry }) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const cancelLabel = getCancelLabel(entry, useNow(COUNTDOWN_INTERVAL_MS), t);
   const status = getEntryStatus(entry);
-  const text = getEntryText(entry, t);
+  const hasNoResponder = useIsOnlySupervisor(entry) && status === 'delivered';
+  const text = { ...getEntryText(entry, t), ...(hasNoResponder && { detail: t('sos.own.onlySupervisor') }) };
   const openDialog = () => setIsDialogOpen(true);
 
   const actions = [

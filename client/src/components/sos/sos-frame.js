@@ -9,14 +9,15 @@ import { OwnAlertBanner } from '~/components/sos/own-alert-banner';
 import { useRuntime } from '~/contexts/runtime-context';
 import { useOwnSos } from '~/hooks/use-own-sos';
 import { useSession } from '~/hooks/use-session';
+import { useSosHold } from '~/hooks/use-sos-hold';
 
 /** Surrounds every signed-in screen with the SOS banners, the ring of a hold and the full-screen alert. */
 export function SosFrame({ children }) {
-  const { hold, receiver } = useRuntime().sos;
+  const { receiver } = useRuntime().sos;
   const { userId } = useSession();
   const insets = useSafeAreaInsets();
   const ownEntry = useOwnSos();
-  const holdStartedAtMs = useSyncExternalStore(hold.subscribe, hold.getStartTimeMs);
+  const holdStartedAtMs = useSosHold();
   const { alerts, presentedIds } = useSyncExternalStore(receiver.subscribe, receiver.getSnapshot);
   const incomingAlerts = alerts.filter((alert) => alert.userId !== userId);
   const presentedAlert = alerts.find(({ id }) => id === presentedIds[0]);

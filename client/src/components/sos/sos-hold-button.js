@@ -2,13 +2,11 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useDispatch } from 'react-redux';
 
 import { ConfirmDialog } from '~/components/confirm-dialog';
 import { SosPill } from '~/components/sos/sos-pill';
 import { SOS_HOLD_DURATION_MS } from '~/constants/sos';
 import { useRuntime } from '~/contexts/runtime-context';
-import { showToast } from '~/redux/toasts-slice';
 
 /** A shaking hand must not end the hold. */
 const MAX_DRIFT = 120;
@@ -31,13 +29,12 @@ function getActivationProps(onActivate) {
 /** Sends an SOS after a 2 s hold. Screen readers and keyboards, which cannot hold, get a confirmation. */
 export function SosHoldButton({ orgId, channelKey, isLarge }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const { hold, queue } = useRuntime().sos;
   const [isHeld, setIsHeld] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
 
   // A button that is unmounted during a hold never receives its end.
-  useEffect(() => (isHeld ? hold.stop : undefined), [isHeld, hold]);
+  useEffect(() => (isHeld ? hold.abort : undefined), [isHeld, hold]);
 
   function sendAlert() {
     queue.sendAlert({ orgId, channelKey });
@@ -64,10 +61,8 @@ export function SosHoldButton({ orgId, channelKey, isLarge }) {
     })
     .onStart(sendAlert)
     .onFinalize(() => {
-      const isEarly = hold.getStartTimeMs() !== null;
-      hold.stop();
+      hold.abort();
       setIsHeld(false);
-      if (isEarly) dispatch(showToast({ message: t('sos.button.releasedEarly') }));
     });
 
   return (
