@@ -55,6 +55,26 @@ test('sending', async ({ api, openApp, captureScreen, consoleErrors }) => {
   await captureScreen(page, 'resolved');
 });
 
+test('a session that ends before the alert is sent', async ({
+  api,
+  openApp,
+  captureScreen,
+  consoleErrors,
+}) => {
+  consoleErrors.allow(/ERR_INTERNET_DISCONNECTED|status of 401|WebSocket/);
+  const { sam, talkPath } = await createTeam(api);
+  const page = await openApp({ user: sam, path: talkPath });
+  await expect(page.getByTestId('talk-status').getByText('Channel clear')).toBeVisible();
+  await page.context().setOffline(true);
+  await holdSosButton(page, 'SOS queued');
+
+  await sam.post('/auth/sign-out');
+  await page.context().setOffline(false);
+
+  await expect(page.getByText(/^You were signed out before your SOS/)).toBeVisible();
+  await captureScreen(page, 'signed-out', ['light', 'narrow']);
+});
+
 test('ride mode and the hold', async ({ api, openApp, captureScreen }) => {
   const { sam, talkPath } = await createTeam(api);
   const page = await openApp({ user: sam, path: talkPath });

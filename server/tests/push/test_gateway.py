@@ -6,6 +6,7 @@ import pytest
 from tests.support.factories import add_member
 from tests.support.push_gateway import GATEWAY_SECRET
 from tests.support.sos import change_alert, send_alert
+from walkie.limits import PUSH_RECEIPT_TIMEOUT
 from walkie.models import OutgoingPush
 from walkie.services.outbox import CONCURRENT_DELIVERY_COUNT
 
@@ -81,6 +82,9 @@ async def test_sos_push_does_not_wait_behind_hung_pushes(server, team, gateway, 
         await caller.post(
             f"/orgs/{team.org_id}/direct-sessions", json={"userId": callee.id, "kind": "direct"}
         )
+    server.clock.advance(PUSH_RECEIPT_TIMEOUT)
+    for _ in range(CONCURRENT_DELIVERY_COUNT):
+        server.context.push_delivery.start_delivery()
     await gateway.wait_for_requests(CONCURRENT_DELIVERY_COUNT)
 
     await send_alert(team)
