@@ -2,12 +2,27 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
+/** These run with no screen mounted. */
+const ENGINE_DIRECTORIES = [
+  'audio',
+  'device',
+  'direct',
+  'dispatch',
+  'lang',
+  'location',
+  'navigation',
+  'realtime',
+  'redux',
+  'session',
+  'sos',
+].map((directory) => `src/${directory}`);
+
 /** The client's layers, highest first. A module imports from its own layer and from lower layers. */
 const CLIENT_LAYERS = [
   ['app'],
   ['src/components'],
   ['src/hooks', 'src/contexts'],
-  ['src/api', 'src/realtime', 'src/audio', 'src/redux'],
+  ['src/api', ...ENGINE_DIRECTORIES],
   ['src/constants', 'src/utils'],
 ].map((layer) => layer.map((directory) => `./client/${directory}`));
 

@@ -89,7 +89,7 @@ async function openChannel(page) {
   await enableAudio(page);
 }
 
-async function expectToBeHeard(speakerPage, listenerPage) {
+async function expectAudioDelivery(speakerPage, listenerPage) {
   const countSegments = async () =>
     getAudibleSegments((await readRecording(listenerPage, 'output')).samples).length;
   const initialCount = await countSegments();
@@ -119,8 +119,8 @@ test('two people sign in by emailed code and talk, and no log identifies them', 
   await ben.page.reload();
   await enableAudio(ben.page);
 
-  await expectToBeHeard(ann.page, ben.page);
-  await expectToBeHeard(ben.page, ann.page);
+  await expectAudioDelivery(ann.page, ben.page);
+  await expectAudioDelivery(ben.page, ann.page);
 
   const logs = apiServer.getLog() + (await nginx.readLogs());
   const [signInCode] = /\b\d{6}\b/.exec((await waitForMail(ben.email)).text);

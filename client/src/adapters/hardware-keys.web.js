@@ -1,4 +1,4 @@
-const TEXT_FIELD_SELECTOR = 'input, textarea, select, [contenteditable="true"]';
+import { TEXT_FIELD_SELECTOR } from '~/constants/dom';
 
 /** Reports keyboard keys, which include USB foot pedals and desk microphones' buttons. */
 export function createHardwareKeys() {

@@ -5,7 +5,7 @@ import { useRuntime } from '~/contexts/runtime-context';
 /** @typedef {import('./generated/schema').components['schemas']['TransmissionResponse']} Transmission */
 
 /** Returns the query options for a channel's last transmissions. */
-export function getTransmissionsQuery(api, channelId) {
+function getTransmissionsQuery(api, channelId) {
   return {
     queryKey: ['transmissions', channelId],
     queryFn: async () => (await api.get(`/channels/${channelId}/transmissions`)).data.items,

@@ -91,8 +91,8 @@ export function createReceiver({ player, clock, state, cues, canPlay, onStreamEn
 
   /** Plays a recording in place of ordinary live speech, which is then marked as missed. */
   function playRecording(recording) {
-    const isHearingUrgentStream = current && !current.isReplay && isUrgentStream(current);
-    if (!canPlay() || isHearingUrgentStream || state.get().transmit.phase !== 'idle') return false;
+    const isPlayingUrgentStream = current && !current.isReplay && isUrgentStream(current);
+    if (!canPlay() || isPlayingUrgentStream || state.get().transmit.phase !== 'idle') return false;
     setCurrent({ ...recording, isReplay: true });
     player.playRecording(recording.packets, finishReplay);
     return true;
@@ -100,7 +100,7 @@ export function createReceiver({ player, clock, state, cues, canPlay, onStreamEn
 
   function playReplay(id) {
     const replay = history.find(id);
-    if (replay && playRecording(replay)) history.markHeard(id);
+    if (replay && playRecording(replay)) history.markPlayed(id);
   }
 
   function stopReplay() {

@@ -24,7 +24,7 @@ export function createReplayHistory(state) {
     return summary && { ...summary, packets: packetsBySummaryId.get(id) };
   }
 
-  function markHeard(id) {
+  function markPlayed(id) {
     const { replays } = state.get();
     state.update({
       replays: replays.map((replay) => (replay.id === id ? { ...replay, isMissed: false } : replay)),
@@ -36,5 +36,5 @@ export function createReplayHistory(state) {
     state.update({ replays: [] });
   }
 
-  return { add, find, markHeard, clear };
+  return { add, find, markPlayed, clear };
 }

@@ -21,12 +21,12 @@ export function startCallNotices(runtime, tracker) {
   async function announceOutcome(call) {
     const isMissedCall = call.isIncoming && call.state === 'missed';
     const { onDuty, selectedOrgId } = store.getState().settings;
-    const isHeardHere = call.state === 'ended' ? call.orgId === selectedOrgId : call.isLocal;
+    const isAudibleOnDevice = call.state === 'ended' ? call.orgId === selectedOrgId : call.isLocal;
     // Accepting an admin call ends the current talk, but does not return the user to the channel.
     const isReplaced = tracker
       .getCalls()
       .some((other) => other.isAccepting || (other.state === 'active' && !other.closeAction));
-    if (!onDuty || !(isMissedCall || (isHeardHere && !isReplaced))) return;
+    if (!onDuty || !(isMissedCall || (isAudibleOnDevice && !isReplaced))) return;
     // From here on the PTT key talks on the channel again, which a user with a pocketed phone must hear.
     if (!isMissedCall) radio.playTone('directEnded');
 

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
+import { TEXT_FIELD_SELECTOR } from '~/constants/dom';
 import { useRuntime } from '~/contexts/runtime-context';
 
-const TEXT_FIELD_SELECTOR = 'input, textarea, select, [contenteditable="true"]';
 const CONTROL_SELECTOR = 'button, [role="switch"], [role="radio"], [role="tab"], [role="checkbox"]';
 
 /** Makes the space bar a PTT key, and ends every hold when the window loses the user's input. */

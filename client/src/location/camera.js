@@ -7,7 +7,7 @@ export const TILE_SIZE = 256;
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 20;
 export const STREET_ZOOM = 16;
-export const WORLD_CAMERA = { lat: 25, lng: 0, zoom: MIN_ZOOM };
+const WORLD_CAMERA = { lat: 25, lng: 0, zoom: MIN_ZOOM };
 
 const MAX_MERCATOR_LAT = 85.051129;
 

@@ -31,14 +31,17 @@ export function createFixUploader({ queue, api, radio, session, clock, getConnec
   function sendOverSocket(batch) {
     const requestId = `loc-${++lastRequestNumber}`;
     return new Promise((resolve) => {
-      const timerId = clock.setTimeout(() => settle(false), ACKNOWLEDGEMENT_TIMEOUT_MS);
-      const unsubscribe = radio.onEvent('loc.ack', (event) => event.requestId === requestId && settle(true));
-      function settle(isAcknowledged) {
+      const timerId = clock.setTimeout(() => finishRequest(false), ACKNOWLEDGEMENT_TIMEOUT_MS);
+      const unsubscribe = radio.onEvent(
+        'loc.ack',
+        (event) => event.requestId === requestId && finishRequest(true),
+      );
+      function finishRequest(isAcknowledged) {
         clock.clearTimeout(timerId);
         unsubscribe();
         resolve(isAcknowledged);
       }
-      if (!radio.sendEvent({ type: 'loc', requestId, ...batch })) settle(false);
+      if (!radio.sendEvent({ type: 'loc', requestId, ...batch })) finishRequest(false);
     });
   }
 

@@ -1,9 +1,10 @@
+import { MINUTE_MS } from '~/constants/time';
 import { getFormatLocale } from '~/utils/format-time';
 import { getCompassPoint } from '~/utils/geo';
+import { joinDetails } from '~/utils/join-details';
 
 const METRES_PER_MILE = 1609.344;
 const METRES_PER_FOOT = 0.3048;
-const MINUTE_MS = 60_000;
 /** Regions whose road signs use miles. */
 const MILE_REGIONS = new Set(['US', 'GB', 'LR', 'MM', 'PR', 'GU', 'VI', 'AS', 'MP']);
 
@@ -87,15 +88,13 @@ export function createLocationFormat({ t, language, isImperial }) {
     }[staleReason];
   }
 
-  const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
-
   /** Returns the second line of a marker, such as "12 s · 42 km/h". */
   function formatMarkerStatus(entry) {
     const age = formatShortAge(entry.ageMs);
-    if (entry.isSos) return joinParts(t('map.status.sos'), age);
-    if (entry.isStale) return joinParts(formatAge(entry.ageMs), formatStaleReason(entry));
+    if (entry.isSos) return joinDetails(t('map.status.sos'), age);
+    if (entry.isStale) return joinDetails(formatAge(entry.ageMs), formatStaleReason(entry));
     if (entry.isSharingOff) return t('map.status.sharingOff');
-    return joinParts(
+    return joinDetails(
       entry.isSpeaking ? t('map.status.talking') : age,
       entry.isLowAccuracy ? formatAccuracy(entry.fix.accuracyM) : formatMotion(entry),
     );
@@ -105,10 +104,10 @@ export function createLocationFormat({ t, language, isImperial }) {
   function formatRowStatus(entry) {
     if (!entry.fix) return t('map.status.noPosition');
     const age = formatAge(entry.ageMs);
-    if (entry.isSos) return joinParts(t('map.status.sos'), age);
-    if (entry.isStale) return joinParts(t('map.status.stale'), age, formatStaleReason(entry));
-    if (entry.isSharingOff) return joinParts(t('map.status.sharingOff'), age);
-    return joinParts(
+    if (entry.isSos) return joinDetails(t('map.status.sos'), age);
+    if (entry.isStale) return joinDetails(t('map.status.stale'), age, formatStaleReason(entry));
+    if (entry.isSharingOff) return joinDetails(t('map.status.sharingOff'), age);
+    return joinDetails(
       formatMotion(entry) ?? t('map.status.sharing'),
       age,
       entry.isLowAccuracy && t('map.status.lowAccuracy'),

@@ -7,9 +7,9 @@ import {
   MAX_STOPPED_SPEED_MPS,
   STALE_AFTER_MS,
 } from '~/constants/location';
+import { MINUTE_MS } from '~/constants/time';
 
 const JUST_NOW_MS = 10_000;
-const MINUTE_MS = 60_000;
 
 /**
  * @typedef {object} MemberEntry One member as markers, rows and sheets show them. It is flat, so that

@@ -1,7 +1,4 @@
-const SECOND_MS = 1000;
-const MINUTE_MS = 60 * SECOND_MS;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '~/constants/time';
 
 /** Returns the Intl locale of `language`, with the ASCII digits that counts, durations and codes also use. */
 export function getFormatLocale(language) {

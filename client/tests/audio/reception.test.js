@@ -3,7 +3,8 @@ import { REPLY_WINDOW_MS } from '~/realtime/reply-target';
 
 import { createFakeCodec } from '../fakes/codec';
 import { createFakePlayback } from '../fakes/playback';
-import { createTestRadio, flushPromises } from '../helpers/create-test-radio';
+import { createTestRadio } from '../helpers/create-test-radio';
+import { flushPromises } from '../helpers/flush';
 
 const STREAMS_BY_PRIORITY = [
   { channelKey: 'south', kind: 'sos' },

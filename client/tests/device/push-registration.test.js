@@ -1,7 +1,8 @@
 import { dropConnection } from '../fakes/http';
 import { createFakePush } from '../fakes/push';
-import { createTestCalls, flushPromises } from '../helpers/create-test-calls';
+import { createTestCalls } from '../helpers/create-test-calls';
 import { createTestRuntime } from '../helpers/create-test-runtime';
+import { flushFakeTimers } from '../helpers/flush';
 
 const getTokens = (http) => http.getRequests('POST /devices').map(({ body }) => body.token);
 
@@ -23,7 +24,7 @@ test('registers nothing while signed out', async () => {
   const { adapters, http } = await createTestRuntime({ isSignedIn: false });
 
   adapters.push.replaceToken('new-token');
-  await flushPromises();
+  await flushFakeTimers();
 
   expect(getTokens(http)).toEqual([]);
 });
@@ -32,7 +33,7 @@ test('registers a token that the platform has replaced', async () => {
   const { adapters, http } = await createTestCalls();
 
   adapters.push.replaceToken('new-token');
-  await flushPromises();
+  await flushFakeTimers();
 
   expect(getTokens(http)).toEqual(['device-token', 'new-token']);
 });
@@ -42,7 +43,7 @@ test('registers again for the next sign-in', async () => {
   await runtime.session.signOut();
 
   await runtime.session.signIn('second-session');
-  await flushPromises();
+  await flushFakeTimers();
 
   expect(http.getRequests('POST /devices').at(-1).headers.Authorization).toBe('Bearer second-session');
 });

@@ -2,9 +2,10 @@ import fc from 'fast-check';
 
 import { SYNC_DELAY_MS } from '~/direct/call-tracker';
 
-import { createTestCalls, flushPromises } from '../helpers/create-test-calls';
+import { createTestCalls } from '../helpers/create-test-calls';
 import { PEER_ID, SESSION_ID } from '../helpers/direct-server';
 import { CHANNEL_ID, USER_ID } from '../helpers/fixtures';
+import { flushFakeTimers } from '../helpers/flush';
 
 const STEP_NAMES = [
   'accept',
@@ -67,9 +68,9 @@ async function runScenario(isIncoming, steps) {
   for (const { name, index, isAwaited } of steps) {
     reports.push(server.saveSession({}));
     actions[name](index);
-    if (isAwaited) await flushPromises();
+    if (isAwaited) await flushFakeTimers();
   }
-  await flushPromises();
+  await flushFakeTimers();
   if (isOnline()) goOffline();
   await goOnline();
   await advanceClock(SYNC_DELAY_MS);

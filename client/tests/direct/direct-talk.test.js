@@ -3,33 +3,20 @@ import { RING_TIMEOUT_MS } from '~/direct/calls';
 import { selectOrganisation, updateSettings } from '~/redux/settings-slice';
 
 import { dropConnection } from '../fakes/http';
-import { createTestCalls, flushPromises } from '../helpers/create-test-calls';
+import {
+  createActiveCall,
+  createOutgoingCall,
+  createRingingCall,
+  createTestCalls,
+  getTargetKey,
+} from '../helpers/create-test-calls';
 import { buildDirectSession, OTHER_ORG_ID, PEER_ID, SESSION_ID } from '../helpers/direct-server';
-import { CHANNEL_ID, ORG_ID } from '../helpers/fixtures';
+import { CHANNEL_ID } from '../helpers/fixtures';
+import { flushFakeTimers } from '../helpers/flush';
 
 const ADMIN_CALL = { id: 'ds_admin', kind: 'adminCall', userA: 'u_nina' };
 
 jest.useFakeTimers();
-
-async function createRingingCall(options) {
-  const context = await createTestCalls(options);
-  await context.reportState();
-  return context;
-}
-
-async function createActiveCall() {
-  const context = await createRingingCall();
-  await context.directTalk.acceptCall(SESSION_ID);
-  return context;
-}
-
-async function createOutgoingCall(options) {
-  const context = await createTestCalls(options);
-  await context.directTalk.startCall({ userId: PEER_ID, kind: 'direct' });
-  return context;
-}
-
-const getTargetKey = ({ radio }) => radio.getSnapshot().targetChannelKey;
 
 describe('an incoming call', () => {
   test('rings until the caller cancels', async () => {
@@ -160,7 +147,7 @@ describe('an outgoing call', () => {
     const { directTalk, server, getToasts } = await createOutgoingCall();
 
     await directTalk.endCall(SESSION_ID);
-    await flushPromises();
+    await flushFakeTimers();
 
     expect([server.getState(), getToasts()]).toEqual(['missed', []]);
   });
@@ -185,7 +172,7 @@ describe('an outgoing call', () => {
 describe('the PTT key', () => {
   async function pressKey({ runtime, adapters }, source = 'key') {
     runtime.radio.press(source);
-    await flushPromises();
+    await flushFakeTimers();
     return adapters.socket.current.sentEvents
       .filter(({ type }) => type === 'floor.request')
       .map(({ channelKey }) => channelKey);
@@ -263,144 +250,8 @@ describe('an active talk', () => {
     const { runtime, server } = await createActiveCall();
 
     runtime.store.dispatch(action);
-    await flushPromises();
+    await flushFakeTimers();
 
     expect(server.getState()).toBe('ended');
-  });
-});
-
-describe("on the user's second device", () => {
-  test('an acceptance elsewhere joins the talk without opening its screen', async () => {
-    const { runtime, reportState } = await createRingingCall();
-
-    await reportState({ state: 'active' });
-
-    expect([getTargetKey(runtime), runtime.navigation.getRequest()]).toEqual([SESSION_ID, null]);
-  });
-
-  test('a late decline does not end a talk that was accepted elsewhere', async () => {
-    const { directTalk, server } = await createRingingCall();
-    server.saveSession({ state: 'active' });
-
-    await directTalk.declineCall(SESSION_ID);
-    await flushPromises();
-
-    expect(directTalk.getSnapshot().active.id).toBe(SESSION_ID);
-  });
-
-  test('going off duty does not end the talk', async () => {
-    const { runtime, server, reportState } = await createTestCalls();
-    await reportState({ state: 'active' });
-
-    runtime.store.dispatch(updateSettings({ onDuty: false }));
-    await flushPromises();
-
-    expect(server.getState()).toBe('active');
-  });
-});
-
-describe('off duty', () => {
-  const OFF_DUTY = { settings: { onDuty: false } };
-
-  test('a call arrives silent and minimised', async () => {
-    const { directTalk, countTones } = await createRingingCall(OFF_DUTY);
-
-    expect([directTalk.getSnapshot().incoming.isMinimised, countTones('ring')]).toEqual([true, 0]);
-  });
-
-  test('accepting puts the user on duty', async () => {
-    const { runtime, directTalk } = await createRingingCall(OFF_DUTY);
-
-    await directTalk.acceptCall(SESSION_ID);
-
-    expect(runtime.radio.getSnapshot()).toMatchObject({ isOnDuty: true, targetChannelKey: SESSION_ID });
-  });
-});
-
-describe('a call from another organisation', () => {
-  test('switches to it when it is accepted', async () => {
-    const { runtime, adapters, directTalk, reportState } = await createTestCalls();
-    await reportState({ orgId: OTHER_ORG_ID });
-
-    await directTalk.acceptCall(SESSION_ID);
-    adapters.socket.current.accept();
-
-    expect(adapters.socket.current.url).toContain(OTHER_ORG_ID);
-    expect(adapters.socket.current.sentEvents).toContainEqual({ type: 'join', channelKey: SESSION_ID });
-    expect(runtime.navigation.getRequest()).toMatchObject({ isNewOrganisation: true });
-  });
-
-  test('changes nothing here when another device accepts it', async () => {
-    const { runtime, reportState } = await createTestCalls();
-
-    await reportState({ orgId: OTHER_ORG_ID, state: 'active' });
-
-    expect([runtime.store.getState().settings.selectedOrgId, getTargetKey(runtime)]).toEqual([
-      ORG_ID,
-      CHANNEL_ID,
-    ]);
-  });
-});
-
-describe('in the background', () => {
-  async function ringInBackground() {
-    const context = await createTestCalls();
-    context.adapters.appState.setActive(false);
-    await context.reportState();
-    return { ...context, notifications: context.adapters.notifications };
-  }
-
-  test('a notification names the caller', async () => {
-    const { notifications } = await ringInBackground();
-
-    expect([...notifications.shown.values()]).toMatchObject([{ kind: 'call', title: 'Luis Bravo' }]);
-  });
-
-  test.each([
-    ['accept', 'active'],
-    ['decline', 'declined'],
-  ])("the notification's %s button answers the call", async (actionId, state) => {
-    const { notifications, server } = await ringInBackground();
-
-    notifications.press('direct.ringing', actionId);
-    await flushPromises();
-
-    expect([server.getState(), notifications.shown.size]).toEqual([state, 0]);
-  });
-
-  test.each([
-    ['accept', 'active'],
-    ['decline', 'declined'],
-  ])('%s works in a new process, before the socket has reported the call', async (actionId, state) => {
-    const { notifications: previousNotifications } = await ringInBackground();
-    const { adapters, server } = await createTestCalls();
-    server.saveSession({});
-    await adapters.notifications.show(previousNotifications.shown.get('direct.ringing'));
-
-    adapters.notifications.press('direct.ringing', actionId);
-    await flushPromises();
-
-    expect(server.getState()).toBe(state);
-  });
-
-  test('the notification gives way to the dialog in the foreground', async () => {
-    const { adapters, notifications } = await ringInBackground();
-
-    adapters.appState.setActive(true);
-    await flushPromises();
-
-    expect(notifications.shown.size).toBe(0);
-  });
-
-  test('a missed call leaves a notification that opens the Direct tab', async () => {
-    const { runtime, notifications, reportState } = await ringInBackground();
-    await reportState({ state: 'missed' });
-    const [notification, ...others] = notifications.shown.values();
-
-    notifications.press(notification.id);
-    await flushPromises();
-
-    expect([notification.title, others]).toEqual(['Missed direct talk from Luis Bravo', []]);
-    expect(runtime.navigation.getRequest().href).toBe('/direct');
   });
 });

@@ -2,8 +2,8 @@ import { dismissMissedBroadcasts } from '~/redux/broadcasts-slice';
 
 import { buildPacket } from '../fakes/codec';
 import { connectRuntime } from '../helpers/connect-runtime';
-import { flushPromises } from '../helpers/create-test-radio';
 import { CHANNEL_ID, ORG_ID, USER_ID } from '../helpers/fixtures';
+import { flushPromises } from '../helpers/flush';
 
 const STARTED_AT = '2027-01-11T08:58:00Z';
 const STREAM = { channelKey: 'broadcast', holderId: 'u_luis', streamId: 7 };

@@ -2,8 +2,8 @@ import { getSelectedChannelId } from '~/redux/settings-slice';
 
 import { refuse } from '../fakes/http';
 import { connectRuntime } from '../helpers/connect-runtime';
-import { flushPromises } from '../helpers/create-test-radio';
 import { buildChannel, CHANNEL_ID } from '../helpers/fixtures';
+import { flushPromises } from '../helpers/flush';
 
 const MOVE = { type: 'channel.moved', channelKey: 'ch_north', movedBy: 'u_luis' };
 const MESSAGE = 'Luis Bravo moved you to North route';

@@ -1,6 +1,6 @@
-import { flushPromises } from './create-test-radio';
 import { createTestRuntime } from './create-test-runtime';
 import { CHANNEL_ID, ORG_ID } from './fixtures';
+import { flushPromises } from './flush';
 
 /** Starts the runtime with no screen, connected on the default channel. */
 export async function connectRuntime({ settings, ...options } = {}) {

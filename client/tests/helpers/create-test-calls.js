@@ -2,11 +2,9 @@ import { getTone } from '~/audio/tones';
 
 import { dropConnection } from '../fakes/http';
 import { createTestRuntime } from './create-test-runtime';
-import { createDirectServer } from './direct-server';
+import { createDirectServer, PEER_ID, SESSION_ID } from './direct-server';
 import { CHANNEL_ID, ORG_ID } from './fixtures';
-
-/** Runs every promise callback that is ready. It needs Jest's fake timers. */
-export const flushPromises = () => jest.advanceTimersByTimeAsync(0);
+import { flushFakeTimers } from './flush';
 
 /** Starts a connected runtime with no screen, and returns it with the server's side of its calls. */
 export async function createTestCalls({ settings, routes, ...options } = {}) {
@@ -17,7 +15,7 @@ export async function createTestCalls({ settings, routes, ...options } = {}) {
     ...options,
   });
   adapters.socket.current.accept();
-  await flushPromises();
+  await flushFakeTimers();
 
   return {
     runtime,
@@ -30,11 +28,11 @@ export async function createTestCalls({ settings, routes, ...options } = {}) {
     /** Saves `patch` on the server and delivers the `direct.state` event. */
     async reportState(patch = {}) {
       adapters.socket.current.receive({ type: 'direct.state', session: server.saveSession(patch) });
-      await flushPromises();
+      await flushFakeTimers();
     },
     async advanceClock(durationMs) {
       adapters.clock.advance(durationMs);
-      await flushPromises();
+      await flushFakeTimers();
     },
     goOffline() {
       http.setRoutes(Object.fromEntries(Object.keys(server.routes).map((route) => [route, dropConnection])));
@@ -44,7 +42,27 @@ export async function createTestCalls({ settings, routes, ...options } = {}) {
       http.setRoutes(server.routes);
       runtime.radio.reconnect();
       adapters.socket.current.accept();
-      await flushPromises();
+      await flushFakeTimers();
     },
   };
 }
+
+export async function createRingingCall(options) {
+  const context = await createTestCalls(options);
+  await context.reportState();
+  return context;
+}
+
+export async function createActiveCall() {
+  const context = await createRingingCall();
+  await context.directTalk.acceptCall(SESSION_ID);
+  return context;
+}
+
+export async function createOutgoingCall(options) {
+  const context = await createTestCalls(options);
+  await context.directTalk.startCall({ userId: PEER_ID, kind: 'direct' });
+  return context;
+}
+
+export const getTargetKey = ({ radio }) => radio.getSnapshot().targetChannelKey;

@@ -6,6 +6,8 @@ import { createRadio } from '~/realtime/radio';
 import { createFakeAdapters } from '../fakes';
 import { buildPacket, readPacket } from '../fakes/codec';
 
+import { flushPromises } from './flush';
+
 const TONE_NAMES = ['granted', 'warning', 'error', 'disconnected', 'reconnected', 'sos', 'ring'];
 
 export const DEFAULT_CONFIG = {
@@ -18,9 +20,6 @@ export const DEFAULT_CONFIG = {
   tonesOn: true,
   hapticsOn: true,
 };
-
-/** Resolves after the pending promise callbacks have run. */
-export const flushPromises = () => new Promise(setImmediate);
 
 export const buildFrame = (value) => new Float32Array(FRAME_SAMPLES).fill(value);
 

@@ -5,11 +5,10 @@ import { createFakeNotifyKit } from '../fakes/native/notify-kit';
 import { createFakeWalkieDevice } from '../fakes/native/walkie-device';
 import { createFakeWalkieOpus } from '../fakes/native/walkie-opus';
 import { CHANNEL_ID, ORG_ID, USER_ID } from './fixtures';
+import { flushPromises } from './flush';
 
 export const SPEECH_SAMPLE = 0.5;
 const STEP_MS = 20;
-
-const flushPromises = () => new Promise(setImmediate);
 
 /**
  * Loads fresh copies of the phone's adapters and their libraries, above fakes of the native code.

@@ -4,13 +4,12 @@ import { dropConnection } from '../fakes/http';
 import { createFakeLocale } from '../fakes/locale';
 import { createTestRuntime } from '../helpers/create-test-runtime';
 import { buildUser } from '../helpers/fixtures';
-
-const flushPromises = () => jest.advanceTimersByTimeAsync(0);
+import { flushFakeTimers } from '../helpers/flush';
 
 async function startRuntime({ languageCodes, ...options } = {}) {
   const adapters = { locale: createFakeLocale({ languageCodes }) };
   const result = await createTestRuntime({ adapters, ...options });
-  await flushPromises();
+  await flushFakeTimers();
   const getSavedLanguages = () =>
     result.http.getRequests('PUT /me/language').map(({ body }) => body.language);
   return { ...result, t: result.runtime.i18n.t, getSavedLanguages };
@@ -35,7 +34,7 @@ test('the last of two quick changes wins, although the first has to load', async
 
   runtime.store.dispatch(updateSettings({ language: 'ar' }));
   runtime.store.dispatch(updateSettings({ language: 'en' }));
-  await flushPromises();
+  await flushFakeTimers();
 
   expect(runtime.i18n.language).toBe('en');
 });
@@ -60,11 +59,11 @@ test('a language that could not be saved is sent again at the next connection', 
   const { runtime, adapters, http, getSavedLanguages } = await startRuntime();
   http.setRoutes({ 'PUT /me/language': dropConnection });
   runtime.store.dispatch(updateSettings({ language: 'fr' }));
-  await flushPromises();
+  await flushFakeTimers();
   http.setRoutes({ 'PUT /me/language': null });
 
   adapters.socket.current.accept();
-  await flushPromises();
+  await flushFakeTimers();
 
   expect(getSavedLanguages()).toEqual(['fr', 'fr']);
 });

@@ -1,7 +1,8 @@
 import { IDLE_HEARTBEAT_INTERVAL_MS } from '~/realtime/connection';
 
 import { createFakeClock } from '../fakes/clock';
-import { createTestRadio, flushPromises } from '../helpers/create-test-radio';
+import { createTestRadio } from '../helpers/create-test-radio';
+import { flushPromises } from '../helpers/flush';
 
 describe('with timers frozen', () => {
   const createFrozenDevice = () =>

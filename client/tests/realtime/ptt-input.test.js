@@ -1,4 +1,5 @@
-import { createTestRadio, flushPromises } from '../helpers/create-test-radio';
+import { createTestRadio } from '../helpers/create-test-radio';
+import { flushPromises } from '../helpers/flush';
 
 test.each(['hold', 'toggle'])('50 key repeats in %s mode make one floor request', async (talkMode) => {
   const device = await createTestRadio({ talkMode });

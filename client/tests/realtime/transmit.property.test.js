@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { buildFrame, createTestRadio, flushPromises } from '../helpers/create-test-radio';
+import { buildFrame, createTestRadio } from '../helpers/create-test-radio';
+import { flushPromises } from '../helpers/flush';
 
 const SOURCES = ['screen', 'headset'];
 

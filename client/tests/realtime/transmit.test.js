@@ -1,7 +1,8 @@
 import { FLOOR_REQUEST_TIMEOUT_MS, NOTICE_DURATION_MS } from '~/realtime/transmitter';
 
 import { createFakeMicrophone } from '../fakes/microphone';
-import { buildFrame, createTestRadio, flushPromises } from '../helpers/create-test-radio';
+import { buildFrame, createTestRadio } from '../helpers/create-test-radio';
+import { flushPromises } from '../helpers/flush';
 
 describe('speech is never clipped', () => {
   test('capture starts at the press, before the grant', async () => {

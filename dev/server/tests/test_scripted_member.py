@@ -11,7 +11,7 @@ from tests.support.sockets import SocketClient
 
 
 @pytest.fixture
-async def newcomer(monkeypatch):
+async def client(monkeypatch):
     """A client on the channel of a scripted member that neither pauses nor paces its speech."""
     monkeypatch.setattr(member, "RESPONSE_DELAY_S", 0)
     monkeypatch.setattr(member, "FRAME_DURATION_S", 0)
@@ -34,14 +34,14 @@ async def receive_packets(client):
     return [base64.b64decode(frame["payload"]) for frame in await client.drain("audio")]
 
 
-async def test_newcomer_hears_the_greeting(newcomer):
-    assert await receive_packets(newcomer) == phrases.read_packets(phrases.GREETING)
+async def test_newcomer_hears_the_greeting(client):
+    assert await receive_packets(client) == phrases.read_packets(phrases.GREETING)
 
 
-async def test_transmission_is_answered(newcomer):
-    await receive_packets(newcomer)
+async def test_transmission_is_answered(client):
+    await receive_packets(client)
 
-    await newcomer.request_floor("yard")
-    await newcomer.release_floor("yard")
+    await client.request_floor("yard")
+    await client.release_floor("yard")
 
-    assert await receive_packets(newcomer) == phrases.read_packets(phrases.REPLIES[0])
+    assert await receive_packets(client) == phrases.read_packets(phrases.REPLIES[0])

@@ -10,7 +10,7 @@ from walkie import limits
 from walkie.models import SignInCode
 
 # Uvicorn trusts this header from loopback, as from a reverse proxy.
-STRANGER_HEADERS = {"X-Forwarded-For": "192.0.2.1"}
+OTHER_ADDRESS_HEADERS = {"X-Forwarded-For": "192.0.2.1"}
 
 
 async def request_code(server, email, headers=None):
@@ -138,19 +138,19 @@ async def test_codes_for_one_address_are_rate_limited_until_retry_after(server, 
     assert (await request_code(server, email)).status_code == 204
 
 
-async def test_stranger_cannot_use_up_the_daily_codes_of_an_address(server, clock, email):
+async def test_another_ip_cannot_use_up_the_daily_codes_of_an_address(server, clock, email):
     for _ in range(limits.DAILY_SIGN_IN_CODES_PER_EMAIL.request_count):
-        await request_code(server, email, STRANGER_HEADERS)
+        await request_code(server, email, OTHER_ADDRESS_HEADERS)
         clock.advance(timedelta(minutes=4))
 
-    assert get_error(await request_code(server, email, STRANGER_HEADERS)) == (429, "rate_limited")
+    assert get_error(await request_code(server, email, OTHER_ADDRESS_HEADERS)) == (429, "rate_limited")
     assert (await request_code(server, email)).status_code == 204
 
 
-async def test_stranger_cannot_keep_using_up_the_attempts_of_an_address(server, email, receive_code):
+async def test_another_ip_cannot_keep_using_up_the_attempts_of_an_address(server, email, receive_code):
     async def submit_guess():
         body = {"email": email, "code": "000000"}
-        return await server.client.post("/auth/email", json=body, headers=STRANGER_HEADERS)
+        return await server.client.post("/auth/email", json=body, headers=OTHER_ADDRESS_HEADERS)
 
     for _ in range(limits.DAILY_CODE_ATTEMPTS_PER_REQUESTER.request_count):
         await submit_guess()

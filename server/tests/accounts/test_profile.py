@@ -46,8 +46,8 @@ async def test_language_is_saved(team):
 
 
 async def test_colleagues_are_told_to_fetch_a_changed_profile(team, sockets):
-    colleague = await sockets.connect(team.owner, team.org_id)
+    other_member = await sockets.connect(team.owner, team.org_id)
 
     await team.member.put("/me", json={"displayName": "New Name"})
 
-    assert [event["resource"] for event in await colleague.drain("resource.changed")] == ["members"]
+    assert [event["resource"] for event in await other_member.drain("resource.changed")] == ["members"]

@@ -21,7 +21,7 @@ async def holder_node(settings):
 
 
 @pytest.fixture
-async def survivor(holder_node, sockets, team, clock):
+async def remote_listener(holder_node, sockets, team, clock):
     """The owner's socket, which has heard a holder on `holder_node`."""
     client = await sockets.connect(team.owner, team.org_id, team.channel_id)
     holder = await SocketFactory(holder_node).connect(team.member, team.org_id, team.channel_id)
@@ -33,19 +33,21 @@ async def survivor(holder_node, sockets, team, clock):
     return client
 
 
-async def test_killing_the_holders_node_frees_the_floor_within_4_s(holder_node, team, clock, survivor):
+async def test_killing_the_holders_node_frees_the_floor_within_4_s(holder_node, team, clock, remote_listener):
     await holder_node.kill()
     kill_time = datetime.now(UTC)
-    await survivor.synchronise()
+    await remote_listener.synchronise()
 
     clock.advance(kill_time + timedelta(seconds=4) - clock.get_time())
 
-    assert [event["reason"] for event in await survivor.drain("floor.released")] == ["heartbeat_timeout"]
-    assert (await survivor.request_floor(team.channel_id))["type"] == "floor.granted"
+    assert [event["reason"] for event in await remote_listener.drain("floor.released")] == [
+        "heartbeat_timeout"
+    ]
+    assert (await remote_listener.request_floor(team.channel_id))["type"] == "floor.granted"
 
 
-async def test_members_of_a_killed_node_go_offline(holder_node, team, survivor):
+async def test_members_of_a_killed_node_go_offline(holder_node, team, remote_listener):
     await holder_node.kill()
 
-    presence = await survivor.receive("presence")
+    presence = await remote_listener.receive("presence")
     assert (presence["userId"], presence["isOnline"], presence["onlineCount"]) == (team.member.id, False, 1)

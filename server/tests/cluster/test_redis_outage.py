@@ -16,12 +16,12 @@ async def local_listener(sockets, team, listener):
 
 
 async def wait_for_audio(speaker, listener, channel_id):
-    async def has_heard_speaker():
+    async def has_received_audio():
         await speaker.send_audio(channel_id, b"opus")
         await listener.exchange_heartbeat()
         return listener.take_events("audio")
 
-    await wait_until(has_heard_speaker)
+    await wait_until(has_received_audio)
 
 
 async def test_local_listener_does_not_wait_for_a_frozen_redis(

@@ -32,11 +32,11 @@ async def test_unusable_single_fix_gets_an_error(team, sockets, clock):
 
 
 async def test_other_organisations_receive_nothing(team, free_team, sockets, clock):
-    outsider = await sockets.connect(free_team.owner, free_team.org_id)
+    non_member = await sockets.connect(free_team.owner, free_team.org_id)
 
     await upload_fixes(team, build_fix(clock))
 
-    assert await outsider.drain("loc") == []
+    assert await non_member.drain("loc") == []
 
 
 async def test_app_connection_receives_fixes_only_while_it_watches(team, sockets, clock):

@@ -57,7 +57,7 @@ async def test_channel_members_are_supervisors_and_those_with_access(server, tea
     assert [member["userId"] for member in members] == [team.member.id, team.owner.id, team.supervisor.id]
 
 
-async def test_access_cannot_be_granted_to_an_outsider(team, free_team):
+async def test_access_cannot_be_granted_to_a_non_member(team, free_team):
     assert get_error(await team.owner.put(get_access_path(team, free_team.member))) == (
         404,
         "member_not_found",

@@ -34,9 +34,9 @@ def transfer_ownership(team, account):
 
 async def test_invite_cannot_be_overspent(server, team):
     code = await create_invite(team.owner, team.org_id, usesLeft=3)
-    newcomers = [await create_account(server) for _ in range(12)]
+    invitees = [await create_account(server) for _ in range(12)]
 
-    responses = await asyncio.gather(*(join_organisation(newcomer, code) for newcomer in newcomers))
+    responses = await asyncio.gather(*(join_organisation(invitee, code) for invitee in invitees))
 
     assert sorted(response.status_code for response in responses) == [200] * 3 + [403] * 9
     assert len(await team.owner.list_items(f"/orgs/{team.org_id}/members")) == 6
@@ -44,9 +44,9 @@ async def test_invite_cannot_be_overspent(server, team):
 
 async def test_repeated_join_uses_the_invite_once(server, team):
     code = await create_invite(team.owner, team.org_id, usesLeft=5)
-    newcomer = await create_account(server)
+    invitee = await create_account(server)
 
-    responses = await asyncio.gather(*(join_organisation(newcomer, code) for _ in range(4)))
+    responses = await asyncio.gather(*(join_organisation(invitee, code) for _ in range(4)))
 
     assert [response.status_code for response in responses] == [200] * 4
     assert (await team.owner.list_items(f"/orgs/{team.org_id}/invites"))[0]["usesLeft"] == 4

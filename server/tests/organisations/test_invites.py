@@ -11,7 +11,7 @@ INVALID = (403, "invite_invalid")
 
 
 @pytest.fixture
-async def newcomer(server):
+async def invitee(server):
     return await create_account(server)
 
 
@@ -28,47 +28,47 @@ async def test_code_has_eight_characters_without_look_alikes(code):
     assert re.fullmatch(r"[2-9A-HJKMNP-Z]{8}", code)
 
 
-async def test_newcomer_joins_with_the_role_of_the_invite(team, newcomer):
+async def test_newcomer_joins_with_the_role_of_the_invite(team, invitee):
     code = await create_invite(team.owner, team.org_id, role="supervisor", usesLeft=3)
 
-    organisation = (await join_organisation(newcomer, code)).json()
+    organisation = (await join_organisation(invitee, code)).json()
 
     assert (organisation["id"], organisation["role"]) == (team.org_id, "supervisor")
     assert await list_uses_left(team.owner, team.org_id) == {code: 2}
 
 
-async def test_code_is_accepted_as_typed(newcomer, code):
-    assert (await join_organisation(newcomer, f" {code[:4].lower()} - {code[4:]}\n")).status_code == 200
+async def test_code_is_accepted_as_typed(invitee, code):
+    assert (await join_organisation(invitee, f" {code[:4].lower()} - {code[4:]}\n")).status_code == 200
 
 
 @pytest.mark.parametrize("unknown_code", ["", "SHORT", "ZZZZZZZZ", "%", "\x00"])
-async def test_unknown_code_is_not_valid(newcomer, unknown_code):
-    assert get_error(await join_organisation(newcomer, unknown_code)) == INVALID
+async def test_unknown_code_is_not_valid(invitee, unknown_code):
+    assert get_error(await join_organisation(invitee, unknown_code)) == INVALID
 
 
-async def test_invite_expires_after_seven_days(team, clock, newcomer, code):
+async def test_invite_expires_after_seven_days(team, clock, invitee, code):
     clock.advance(timedelta(days=7))
 
-    assert get_error(await join_organisation(newcomer, code)) == INVALID
+    assert get_error(await join_organisation(invitee, code)) == INVALID
     assert await list_uses_left(team.owner, team.org_id) == {}
 
 
-async def test_used_up_invite_is_not_valid(server, newcomer, code):
+async def test_used_up_invite_is_not_valid(server, invitee, code):
     await join_organisation(await create_account(server), code)
 
-    assert get_error(await join_organisation(newcomer, code)) == INVALID
+    assert get_error(await join_organisation(invitee, code)) == INVALID
 
 
-async def test_repeated_join_with_the_last_use_succeeds(newcomer, code):
-    await join_organisation(newcomer, code)
+async def test_repeated_join_with_the_last_use_succeeds(invitee, code):
+    await join_organisation(invitee, code)
 
-    assert (await join_organisation(newcomer, code)).status_code == 200
+    assert (await join_organisation(invitee, code)).status_code == 200
 
 
-async def test_revoked_invite_is_not_valid(team, newcomer, code):
+async def test_revoked_invite_is_not_valid(team, invitee, code):
     await team.supervisor.delete(f"/invites/{code}")
 
-    assert get_error(await join_organisation(newcomer, code)) == INVALID
+    assert get_error(await join_organisation(invitee, code)) == INVALID
 
 
 async def test_current_member_keeps_their_role_and_uses_nothing_up(team):
@@ -78,8 +78,8 @@ async def test_current_member_keeps_their_role_and_uses_nothing_up(team):
     assert await list_uses_left(team.owner, team.org_id) == {code: 1}
 
 
-async def test_preview_names_the_organisation_and_uses_nothing_up(team, newcomer, code):
-    preview = (await newcomer.get(f"/invites/{code.lower()}")).json()
+async def test_preview_names_the_organisation_and_uses_nothing_up(team, invitee, code):
+    preview = (await invitee.get(f"/invites/{code.lower()}")).json()
 
     assert (preview["organisationName"], preview["isMember"]) == ("Test Couriers", False)
     assert await list_uses_left(team.owner, team.org_id) == {code: 1}
@@ -120,9 +120,9 @@ async def test_emailed_invite_is_refused_without_a_mail_server(team):
     assert get_error(response) == (409, "mail_unavailable")
 
 
-async def test_guessing_codes_blocks_only_the_guesser(server, newcomer, code):
+async def test_guessing_codes_blocks_only_the_guesser(server, invitee, code):
     for _ in range(limits.INVITE_ATTEMPTS_PER_USER.request_count):
-        await join_organisation(newcomer, "ZZZZZZZZ")
+        await join_organisation(invitee, "ZZZZZZZZ")
 
-    assert get_error(await join_organisation(newcomer, code)) == (429, "rate_limited")
+    assert get_error(await join_organisation(invitee, code)) == (429, "rate_limited")
     assert (await join_organisation(await create_account(server), code)).status_code == 200

@@ -55,7 +55,7 @@ async def test_transfer_to_oneself_changes_nothing(team):
     assert (await get_roles(team.owner, team.org_id))[team.owner.id] == "owner"
 
 
-async def test_transfer_to_an_outsider_is_refused(team, free_team):
+async def test_transfer_to_a_non_member_is_refused(team, free_team):
     response = await team.owner.post(f"/orgs/{team.org_id}/transfer", json={"userId": free_team.owner.id})
 
     assert get_error(response) == (404, "member_not_found")

@@ -29,12 +29,12 @@ async def test_full_organisation_refuses_a_newcomer(server, team, monkeypatch):
 
 async def test_refused_invite_works_once_a_member_is_removed(server, team, monkeypatch):
     monkeypatch.setattr(limits, "ORGANISATION_MAX_MEMBERS", 3)
-    code, newcomer = await create_invite(team.owner, team.org_id), await create_account(server)
-    await join_organisation(newcomer, code)
+    code, invitee = await create_invite(team.owner, team.org_id), await create_account(server)
+    await join_organisation(invitee, code)
 
     await team.owner.delete(f"/orgs/{team.org_id}/members/{team.member.id}")
 
-    assert (await join_organisation(newcomer, code)).status_code == 200
+    assert (await join_organisation(invitee, code)).status_code == 200
 
 
 async def test_concurrent_requests_cannot_exceed_the_organisation_limit(team, monkeypatch):

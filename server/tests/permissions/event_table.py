@@ -1,6 +1,6 @@
 """The expected outcome of every socket event for: owner, supervisor, member.
 
-A removed member, an outsider and an anonymous client have their socket closed, whatever they send.
+A removed member, a non-member and an anonymous client have their socket closed, whatever they send.
 """
 
 from collections.abc import Callable

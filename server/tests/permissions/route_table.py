@@ -1,4 +1,4 @@
-"""The expected status of every route for: owner, supervisor, member, removed member, outsider, anonymous."""
+"""The expected status of each route for: owner, supervisor, member, removed member, non-member, anonymous."""
 
 from collections.abc import Callable
 from typing import NamedTuple
@@ -36,7 +36,7 @@ ROUTE_TABLE = [
     Row((404, 404, 404, 404, 404, 404), "GET /auth/{provider}/callback", options={"params": {"state": "a"}}),
     Row((404, 404, 404, 404, 404, 404), "POST /auth/{provider}/callback", options={"data": {"state": "a"}}),
 
-    # Account. The outsider owns another organisation.
+    # Account. The non-member owns another organisation.
     Row((200, 200, 200, 200, 200, 401), "POST /auth/refresh"),
     Row((204, 204, 204, 204, 204, 401), "POST /auth/sign-out"),
     Row((200, 200, 200, 200, 200, 401), "GET /me"),

@@ -10,7 +10,7 @@ from tests.support.sos import change_alert, send_alert
 from walkie.models import Role
 
 # The order of the expected outcomes in every row.
-ACTORS = ("owner", "supervisor", "member", "removed", "outsider", "anonymous")
+ACTORS = ("owner", "supervisor", "member", "removed", "non_member", "anonymous")
 
 
 @dataclass
@@ -51,7 +51,7 @@ async def create_scene(server, actor_name, arrange=None):
     if actor_name == "removed":
         # A former supervisor, removed after `arrange`, so that any right that outlives a removal shows.
         actor = await add_member(server, team.org_id, "Rex Removed", Role.SUPERVISOR)
-    elif actor_name == "outsider":
+    elif actor_name == "non_member":
         actor = (await create_team(server)).owner
     else:
         actor = None if actor_name == "anonymous" else getattr(team, actor_name)

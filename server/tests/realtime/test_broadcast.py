@@ -33,13 +33,13 @@ async def test_acceptance_check_8_members_of_three_channels_each_hear_a_broadcas
 
 
 async def test_other_organisations_do_not_hear_a_broadcast(sockets, free_team, sender):
-    outsider = await sockets.connect(free_team.member, free_team.org_id)
+    non_member = await sockets.connect(free_team.member, free_team.org_id)
     await sender.request_floor("broadcast")
 
     await sender.send_audio("broadcast", b"opus")
     await sender.synchronise()
 
-    assert await outsider.drain() == []
+    assert await non_member.drain() == []
 
 
 async def test_member_who_connects_during_a_broadcast_gets_its_grant(sockets, team, sender):

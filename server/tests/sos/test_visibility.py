@@ -15,10 +15,13 @@ async def create_other_organisation(account):
 
 
 async def test_private_channel_alert_reaches_only_its_members(server, team, sockets):
-    insider, outsider = await add_member(server, team.org_id), await add_member(server, team.org_id)
-    for account in (team.member, insider):
+    member_with_access, member_without_access = (
+        await add_member(server, team.org_id),
+        await add_member(server, team.org_id),
+    )
+    for account in (team.member, member_with_access):
         await team.owner.put(f"/channels/{team.private_channel_id}/members/{account.id}")
-    accounts = (team.supervisor, insider, outsider)
+    accounts = (team.supervisor, member_with_access, member_without_access)
     clients = [await sockets.connect(account, team.org_id) for account in accounts]
 
     await send_alert(team, channelKey=team.private_channel_id)
@@ -53,20 +56,22 @@ async def test_supervisor_of_another_organisation_cannot_reach_the_alert(server,
 
 
 async def test_history_is_for_supervisors_and_the_sender(server, team):
-    colleague = await add_member(server, team.org_id)
+    other_member = await add_member(server, team.org_id)
     await change_alert(team.member, await send_alert(team), "cancel")
 
-    counts = [len(await list_alerts(account, team)) for account in (team.supervisor, team.member, colleague)]
+    counts = [
+        len(await list_alerts(account, team)) for account in (team.supervisor, team.member, other_member)
+    ]
 
     assert counts == [1, 1, 0]
 
 
 async def test_channel_member_cannot_read_a_closed_alert_by_its_id(server, team):
-    colleague = await add_member(server, team.org_id)
+    other_member = await add_member(server, team.org_id)
     alert = await send_alert(team)
     await change_alert(team.member, alert, "cancel")
 
-    assert get_error(await colleague.get(get_alert_path(alert))) == (403, "forbidden")
+    assert get_error(await other_member.get(get_alert_path(alert))) == (403, "forbidden")
 
 
 async def test_alert_outlives_its_channel(team):

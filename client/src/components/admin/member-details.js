@@ -15,6 +15,7 @@ import { Text } from '~/components/text';
 import { useErrorToast } from '~/hooks/use-error-toast';
 import { useSession } from '~/hooks/use-session';
 import { formatDate } from '~/utils/format-time';
+import { joinDetails } from '~/utils/join-details';
 import { canRemoveMember, isOwner, isSupervisor } from '~/utils/permissions';
 
 import { ChannelAccessRow } from './channel-access-row';
@@ -43,7 +44,7 @@ export function MemberDetails({ member }) {
           {name}
         </Text>
         <Text variant="callout" tone="muted" className="text-center">
-          {[member.callsign, joinedText].filter(Boolean).join(' · ')}
+          {joinDetails(member.callsign, joinedText)}
         </Text>
         {member.userId === userId ? null : (
           <DirectTalkButton userId={member.userId} size="compact" className="mt-3" />

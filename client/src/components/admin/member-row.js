@@ -5,6 +5,7 @@ import { Badge } from '~/components/badge';
 import { ListRow } from '~/components/list-row';
 import { useRoleLabels } from '~/hooks/use-role-labels';
 import { useSession } from '~/hooks/use-session';
+import { joinDetails } from '~/utils/join-details';
 
 /** A member with their role, callsign and optional presence dot. The other props go to ListRow. */
 export function MemberRow({ member, isOnline, ...props }) {
@@ -22,7 +23,7 @@ export function MemberRow({ member, isOnline, ...props }) {
         />
       }
       title={member.displayName ?? t('admin.members.unnamed')}
-      subtitle={[roleLabels[member.role], member.callsign].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(roleLabels[member.role], member.callsign)}
       badge={member.userId === userId ? <Badge label={t('admin.members.you')} /> : null}
       {...props}
     />

@@ -35,7 +35,7 @@ export function BroadcastPane() {
   useRadioTopic('overview');
   useRadioEvent('broadcast.report', setReport);
   useEffect(() => radio.overrideTarget({ channelKey: BROADCAST_KEY }), [radio]);
-  if (report && view.isOnAir) setReport(null);
+  if (report && view.isTransmitting) setReport(null);
 
   // The button comes last: a sheet grows upwards, so the report never moves it away from the thumb.
   return (

@@ -14,6 +14,7 @@ import { Text } from '~/components/text';
 import { PAGE_PADDING } from '~/constants/theme';
 import { useRuntime } from '~/contexts/runtime-context';
 import { useCallPeer } from '~/hooks/use-call-peer';
+import { joinDetails } from '~/utils/join-details';
 
 /** A ringing `call`, incoming or outgoing, over whatever is on screen. */
 export function CallDialog({ call }) {
@@ -54,7 +55,7 @@ export function CallDialog({ call }) {
                 {peer.name}
               </Text>
               <Text tone={tone} className="text-center">
-                {[peer.member?.callsign, getRingingText(call, t)].filter(Boolean).join(' · ')}
+                {joinDetails(peer.member?.callsign, getRingingText(call, t))}
               </Text>
             </View>
             {warnings.length > 0 ? (

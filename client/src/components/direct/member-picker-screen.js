@@ -16,6 +16,7 @@ import { useOnlineUserIds } from '~/hooks/use-online-user-ids';
 import { useSession } from '~/hooks/use-session';
 import { useStartDirectTalk } from '~/hooks/use-start-direct-talk';
 import { filterMembers } from '~/utils/filter-members';
+import { joinDetails } from '~/utils/join-details';
 import { navigateBack } from '~/utils/navigate-back';
 
 /** Lists the other members, those who are online first. A press rings one. */
@@ -42,7 +43,7 @@ export function MemberPickerScreen() {
       <ListRow
         leading={<Avatar userId={userId} name={displayName} photoUrl={photoUrl} isOnline={isOnline} />}
         title={name}
-        subtitle={[callsign, presence].filter(Boolean).join(' · ')}
+        subtitle={joinDetails(callsign, presence)}
         trailing={<CallIcon isLoading={pendingUserId === userId} />}
         accessibilityLabel={[t('direct.start.direct', { name }), presence].join(', ')}
         onPress={() => ringMember(userId)}

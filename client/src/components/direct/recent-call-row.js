@@ -11,6 +11,7 @@ import { useCallPeer } from '~/hooks/use-call-peer';
 import { useSession } from '~/hooks/use-session';
 import { useStartDirectTalk } from '~/hooks/use-start-direct-talk';
 import { formatDuration, formatTimeOrDate } from '~/utils/format-time';
+import { joinDetails } from '~/utils/join-details';
 
 function getOutcome({ state, acceptedAt, endedAt }, { isIncoming, t }) {
   const icon = isIncoming ? 'arrow-down-left' : 'arrow-up-right';
@@ -49,7 +50,7 @@ export function RecentCallRow({ directSession, onlineUserIds, nowMs }) {
         <View className="flex-row items-center gap-1">
           <Icon name={outcome.icon} size={14} tone={outcome.tone} />
           <Text variant="caption" tone={outcome.tone} numberOfLines={1} className="shrink">
-            {[outcome.text, adminLabel].filter(Boolean).join(' · ')}
+            {joinDetails(outcome.text, adminLabel)}
           </Text>
         </View>
       }

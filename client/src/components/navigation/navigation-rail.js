@@ -16,7 +16,7 @@ export function NavigationRail() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { data: me } = useMe();
-  const isOnAir = useRadio((radio) => radio.connection === 'online' && radio.isOnDuty);
+  const isListening = useRadio((radio) => radio.connection === 'online' && radio.isOnDuty);
 
   return (
     <View
@@ -37,7 +37,13 @@ export function NavigationRail() {
         onPress={() => router.navigate('/profile')}
         className="rounded-full"
       >
-        <Avatar userId={me?.id} name={me?.displayName} photoUrl={me?.photoUrl} size={44} isOnline={isOnAir} />
+        <Avatar
+          userId={me?.id}
+          name={me?.displayName}
+          photoUrl={me?.photoUrl}
+          size={44}
+          isOnline={isListening}
+        />
       </Touchable>
     </View>
   );

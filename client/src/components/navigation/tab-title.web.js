@@ -5,6 +5,7 @@ import { useRadio } from '~/hooks/use-radio';
 import { useSosAlerts } from '~/hooks/use-sos-alerts';
 import { useSpeaker } from '~/hooks/use-speaker';
 import { useTalkTarget } from '~/hooks/use-talk-target';
+import { joinDetails } from '~/utils/join-details';
 
 function useActivityText() {
   const { t } = useTranslation();
@@ -25,7 +26,7 @@ export function TabTitle() {
   const productName = t('signIn.productName');
   const alertCount = useSosAlerts().length;
   const alertText = alertCount > 0 && t('navigation.alertsInTitle', { count: alertCount });
-  const title = [alertText, useActivityText(), productName].filter(Boolean).join(' · ');
+  const title = joinDetails(alertText, useActivityText(), productName);
 
   useEffect(() => {
     document.title = title;

@@ -13,7 +13,7 @@ export function ReplyButton({ channelKey }) {
   const view = usePttView(channelKey);
   const channel = useChannelName(channelKey);
   const isBlocked = view.isDisabled || view.isRefusal;
-  const replyLabel = view.isOnAir ? t('scan.replying', { channel }) : t('scan.reply', { channel });
+  const replyLabel = view.isTransmitting ? t('scan.replying', { channel }) : t('scan.reply', { channel });
   const label = isBlocked ? view.label : replyLabel;
 
   return (

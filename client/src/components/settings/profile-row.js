@@ -5,6 +5,7 @@ import { useMe } from '~/api/me';
 import { Avatar } from '~/components/avatar';
 import { Icon } from '~/components/icon';
 import { ListRow } from '~/components/list-row';
+import { joinDetails } from '~/utils/join-details';
 
 /** The user's name and photo, which open the profile form. */
 export function ProfileRow() {
@@ -16,7 +17,7 @@ export function ProfileRow() {
     <ListRow
       leading={<Avatar userId={me.id} name={me.displayName} photoUrl={me.photoUrl} size={56} />}
       title={me.displayName}
-      subtitle={[me.callsign, me.email].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(me.callsign, me.email)}
       trailing={<Icon name="chevron-right" size={18} tone="muted" />}
       accessibilityLabel={t('settings.editProfile', { name: me.displayName })}
       onPress={() => router.navigate('/profile')}

@@ -11,7 +11,6 @@ import {
   formatAlertAge,
   getAvatarProps,
   getSenderName,
-  joinDetails,
 } from '~/components/sos/alert-text';
 import { SosAudioButton } from '~/components/sos/sos-audio-button';
 import { useAlertActions } from '~/components/sos/use-alert-actions';
@@ -19,6 +18,7 @@ import { Text } from '~/components/text';
 import { Touchable } from '~/components/touchable';
 import { useRuntime } from '~/contexts/runtime-context';
 import { useNow } from '~/hooks/use-now';
+import { joinDetails } from '~/utils/join-details';
 
 /** An active alert in the inbox. Its heading opens the full-screen alert. */
 export function AlertCard({ alert }) {

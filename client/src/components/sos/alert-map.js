@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Icon } from '~/components/icon';
 import { MapCanvas } from '~/components/map/map-canvas';
-import { getSenderName, joinDetails } from '~/components/sos/alert-text';
+import { getSenderName } from '~/components/sos/alert-text';
 import { Text } from '~/components/text';
 import { LANGUAGES } from '~/constants/languages';
 import { useLocationFormat } from '~/hooks/use-location-format';
@@ -13,6 +13,7 @@ import { createMemberEntry } from '~/location/member-status';
 import { isolateValue } from '~/utils/bidi';
 import { formatCoordinates } from '~/utils/emergency';
 import { formatRelativeTime } from '~/utils/format-time';
+import { joinDetails } from '~/utils/join-details';
 
 /** Follows the sender on a small map. The coordinates below it also serve when the map cannot load. */
 export function AlertMap({ alert, fix, nowMs }) {

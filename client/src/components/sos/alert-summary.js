@@ -10,13 +10,13 @@ import {
   formatAlertAge,
   getAvatarProps,
   getSenderName,
-  joinDetails,
 } from '~/components/sos/alert-text';
 import { Text } from '~/components/text';
 import { useAlertPositions } from '~/hooks/use-alert-positions';
 import { useLocationFormat } from '~/hooks/use-location-format';
 import { useNow } from '~/hooks/use-now';
 import { useSettings } from '~/hooks/use-settings';
+import { joinDetails } from '~/utils/join-details';
 
 const SHORT_WINDOW_HEIGHT = 700;
 

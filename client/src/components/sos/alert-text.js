@@ -1,10 +1,6 @@
 import { getAlertTimeMs } from '~/api/sos-alerts';
+import { MINUTE_MS } from '~/constants/time';
 import { formatClockTime, formatRelativeTime } from '~/utils/format-time';
-
-const MINUTE_MS = 60_000;
-
-/** Joins the non-empty `parts` of a line of details. */
-export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** Returns the sender's display name. */
 export const getSenderName = (alert, t) => alert.sender.displayName ?? t('sos.unknownSender');

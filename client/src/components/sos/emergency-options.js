@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '~/components/button';
-import { joinDetails } from '~/components/sos/alert-text';
 import { Text } from '~/components/text';
 import { useRuntime } from '~/contexts/runtime-context';
 import { useEmergencyCall } from '~/hooks/use-emergency-call';
@@ -12,6 +11,7 @@ import { useLocationSharing } from '~/hooks/use-location-sharing';
 import { useNow } from '~/hooks/use-now';
 import { formatCoordinates } from '~/utils/emergency';
 import { formatRelativeTime } from '~/utils/format-time';
+import { joinDetails } from '~/utils/join-details';
 
 const REFRESH_INTERVAL_MS = 10_000;
 const QUERY_OPTIONS = { networkMode: 'always', staleTime: 0, refetchInterval: REFRESH_INTERVAL_MS };

@@ -4,14 +4,10 @@ import { View } from 'react-native';
 import { Avatar } from '~/components/avatar';
 import { Badge } from '~/components/badge';
 import { Card } from '~/components/card';
-import {
-  formatAcknowledgement,
-  getAvatarProps,
-  getSenderName,
-  joinDetails,
-} from '~/components/sos/alert-text';
+import { formatAcknowledgement, getAvatarProps, getSenderName } from '~/components/sos/alert-text';
 import { Text } from '~/components/text';
 import { formatClockTime, formatDate } from '~/utils/format-time';
+import { joinDetails } from '~/utils/join-details';
 
 /** A closed alert, with who did what and when. */
 export function HistoryRow({ alert }) {

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatAcknowledgement, getSenderName, joinDetails } from '~/components/sos/alert-text';
+import { formatAcknowledgement, getSenderName } from '~/components/sos/alert-text';
 import { StatusStrip } from '~/components/sos/status-strip';
 import { useRuntime } from '~/contexts/runtime-context';
+import { joinDetails } from '~/utils/join-details';
 
 /** Keeps other people's active alerts one tap away. It names an unanswered one first. */
 export function IncomingBanner({ alerts, isFirst }) {

@@ -7,6 +7,7 @@ import { useNow } from '~/hooks/use-now';
 import { useSession } from '~/hooks/use-session';
 import { useSpeaker } from '~/hooks/use-speaker';
 import { formatDuration } from '~/utils/format-time';
+import { joinDetails } from '~/utils/join-details';
 
 function describeAudience({ t, listenerCount, duration }) {
   if (listenerCount === undefined) return duration;
@@ -27,16 +28,16 @@ export function LiveStatus({ view, listenerCount }) {
   const self = useSpeaker(useSession().userId);
   const nowMs = useNow(250);
   const duration = formatDuration(nowMs - (view.startedAtMs ?? nowMs));
-  const tone = view.isOnAir ? 'warning' : 'receiving';
+  const tone = view.isTransmitting ? 'warning' : 'receiving';
 
   return (
     <StatusLine
       leading={<Avatar {...(view.speaker ?? self).avatarProps} size={52} />}
-      title={view.isOnAir ? view.summary : view.speaker.name}
+      title={view.isTransmitting ? view.summary : view.speaker.name}
       detail={
-        view.isOnAir
+        view.isTransmitting
           ? describeAudience({ t, listenerCount, duration })
-          : [view.speaker.callsign, describeSpeech({ t, view, duration })].filter(Boolean).join(' · ')
+          : joinDetails(view.speaker.callsign, describeSpeech({ t, view, duration }))
       }
       detailTone={tone}
       trailing={<Waveform tone={tone} />}

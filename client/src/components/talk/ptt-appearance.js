@@ -23,6 +23,11 @@ const APPEARANCES = {
 /** Returns how to draw `state`. `contentTone` is the colour of text on the fill. */
 export function getPttAppearance(state) {
   const appearance = APPEARANCES[state];
-  const isOnAir = appearance.fill === 'transmitting';
-  return { isRefusal: false, ...appearance, isOnAir, contentTone: isOnAir ? 'onWarning' : 'onFill' };
+  const isTransmitting = appearance.fill === 'transmitting';
+  return {
+    isRefusal: false,
+    ...appearance,
+    isTransmitting,
+    contentTone: isTransmitting ? 'onWarning' : 'onFill',
+  };
 }

@@ -22,7 +22,7 @@ export function PttButton({ view, target, size }) {
   const outerSize = size * OUTER_HALO_RATIO;
   const isWaiting = view.state === 'requesting' || view.state === 'connecting';
   const isEndingSoon = view.state === 'endingSoon';
-  const maxGrowth = view.isOnAir || view.speaker ? 0.1 : 0;
+  const maxGrowth = view.isTransmitting || view.speaker ? 0.1 : 0;
 
   return (
     <PttSurface
@@ -35,12 +35,12 @@ export function PttButton({ view, target, size }) {
       <Halo
         size={innerSize}
         color={color}
-        opacity={view.isOnAir || isWaiting ? 0.06 : 0.2}
+        opacity={view.isTransmitting || isWaiting ? 0.06 : 0.2}
         level={level}
         maxGrowth={maxGrowth}
       />
       {isWaiting ? <SpinnerRing size={innerSize} color={color} /> : null}
-      {view.isOnAir ? (
+      {view.isTransmitting ? (
         <TimeLimitRing
           size={innerSize}
           startedAtMs={view.startedAtMs}

@@ -28,7 +28,7 @@ export function RideView({ channel, onExit }) {
 
   return (
     <View className="flex-1">
-      <StatusBar style={view.isOnAir ? 'dark' : 'light'} />
+      <StatusBar style={view.isTransmitting ? 'dark' : 'light'} />
       <PttSurface view={view} className="flex-1">
         <GradientFill name={view.fill} />
         <View className="flex-1 items-center justify-center gap-4 px-6">

@@ -20,8 +20,8 @@ export function TalkBar({ target }) {
   const view = usePttView(target.id);
   const replayControl = useReplayControl(target.id);
   const openChannel = useOpenChannel();
-  const isHearingSpeaker = Boolean(view.speaker) && !view.isRefusal;
-  const activeTone = isHearingSpeaker ? 'receiving' : view.tone;
+  const isReceiving = Boolean(view.speaker) && !view.isRefusal;
+  const activeTone = isReceiving ? 'receiving' : view.tone;
   const summary = target.isDirect && view.state === 'idle' ? t('direct.session.private') : view.summary;
 
   return (
@@ -41,7 +41,7 @@ export function TalkBar({ target }) {
           {target.name}
         </Text>
         <View className="flex-row items-center gap-2">
-          {isHearingSpeaker || view.isOnAir ? <LevelBars tone={activeTone} /> : null}
+          {isReceiving || view.isTransmitting ? <LevelBars tone={activeTone} /> : null}
           <Text
             variant="caption"
             tone={view.state === 'idle' ? 'muted' : activeTone}

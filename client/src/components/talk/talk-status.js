@@ -12,7 +12,7 @@ export function TalkStatus({ view, listenerCount, idleTitle, idleDetail }) {
 
   return (
     <View testID="talk-status" className="gap-3">
-      {view.isOnAir || view.speaker ? (
+      {view.isTransmitting || view.speaker ? (
         <LiveStatus view={view} listenerCount={listenerCount} />
       ) : (
         <StatusLine

@@ -30,7 +30,7 @@ export function usePttView(channelKey) {
   const speaker = isSpeakerShown(ptt) ? otherMember : null;
   const explanation = getExplanation(ptt, { t, otherName: otherMember.name });
 
-  function getOnAirSummary() {
+  function getTransmissionSummary() {
     if (transmitChannelKey === BROADCAST_KEY) return t('talk.status.broadcasting');
     return otherChannelName
       ? t('dispatch.members.talkingOn', { channel: otherChannelName })
@@ -38,7 +38,7 @@ export function usePttView(channelKey) {
   }
 
   function getSummary() {
-    if (appearance.isOnAir) return getOnAirSummary();
+    if (appearance.isTransmitting) return getTransmissionSummary();
     if (ptt.state === 'busy') return t('talk.button.busy');
     if (speaker && isReplay) return t('talk.status.replayOf', { name: speaker.name });
     if (speaker && ptt.kind === 'broadcast') return t('broadcast.from', { name: speaker.name });
