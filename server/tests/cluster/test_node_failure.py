@@ -29,7 +29,7 @@ async def remote_listener(holder_node, sockets, team, clock):
     await holder.request_floor(team.channel_id)
     await holder.send_audio(team.channel_id, b"opus")
     await client.receive("audio")
-    await client.drain()
+    await client.receive("presence")
     return client
 
 

@@ -1,4 +1,5 @@
 import json
+from contextlib import suppress
 
 import pytest
 from websockets.exceptions import ConnectionClosed
@@ -40,8 +41,9 @@ async def test_audio_past_the_limit_is_not_relayed(team, flooding_holder, listen
 async def test_message_flood_closes_the_socket_and_frees_its_floor(team, speaker, listener):
     await speaker.request_floor(team.channel_id)
 
-    for _ in range(limits.SOCKET_MESSAGES_PER_WINDOW):
-        await speaker.send("floor.release", channelKey="ch_other")
+    with suppress(ConnectionClosed):
+        for _ in range(limits.SOCKET_MESSAGES_PER_WINDOW):
+            await speaker.send("floor.release", channelKey="ch_other")
 
     assert (await speaker.receive("error"))["code"] == "rate_limited"
     assert await speaker.wait_for_close_code() == CloseCode.TRY_AGAIN_LATER

@@ -1,20 +1,23 @@
 """Two nodes on one database and one Redis, in the test's event loop so that they share its clock."""
 
 import asyncio
+from contextlib import suppress
+from uuid import uuid4
 
 from tests.support.server import RunningServer
 from walkie.services.events import ClientEvent
 
-BARRIER = ClientEvent({"type": "barrier"}, org_id="org_of_nobody")
 BARRIER_TIMEOUT_S = 30
+BARRIER_REPEAT_INTERVAL_S = 0.5
 
 
 class BarrierProbe:
     def __init__(self):
+        self.barrier = ClientEvent({"type": "barrier", "id": uuid4().hex}, org_id="org_of_nobody")
         self.arrival = asyncio.Event()
 
     async def publish(self, event):
-        if event == BARRIER:
+        if event == self.barrier:
             self.arrival.set()
 
 
@@ -53,7 +56,10 @@ class RunningCluster(RunningServer):
         probe = BarrierProbe()
         publishers = receiver.app.state.realtime.replication.publishers
         publishers.append(probe)
-        await sender.app.state.realtime.replication.publish(BARRIER)
-        await probe.arrival.wait()
+        # A barrier is lost while a node is still reconnecting to a restarted Redis.
+        while not probe.arrival.is_set():
+            await sender.app.state.realtime.replication.publish(probe.barrier)
+            with suppress(TimeoutError):
+                await asyncio.wait_for(probe.arrival.wait(), BARRIER_REPEAT_INTERVAL_S)
         publishers.remove(probe)
         await RunningServer.wait_until_idle(receiver)
