@@ -1,1 +1,6 @@
-module.exports = require('./create-metro-config').createMetroConfig(__dirname);
+const { createMetroConfig } = require('./create-metro-config');
+
+const config = createMetroConfig(__dirname);
+config.transformer.minifierPath = require.resolve('./minifier');
+
+module.exports = config;

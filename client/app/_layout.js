@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
 
+import { GestureRoot } from '~/components/gestures/gesture-root';
 import { PageStack } from '~/components/navigation/page-stack';
 import { ToastHost } from '~/components/toast-host';
 import { DirectionProvider } from '~/contexts/direction-context';
@@ -18,7 +18,7 @@ export default function RootLayout() {
   if (status === 'loading') return null;
 
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureRoot style={{ flex: 1 }}>
       <ThemeProvider preference={theme}>
         <DirectionProvider>
           <PageStack>
@@ -31,6 +31,6 @@ export default function RootLayout() {
           <ToastHost />
         </DirectionProvider>
       </ThemeProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -1,3 +1,5 @@
+import asyncio
+
 from sqlalchemy import Engine, event
 
 from tests.support.database import delete_all_rows
@@ -8,7 +10,9 @@ async def count_queries(scene, row):
     statements = []
 
     def record_statement(connection, cursor, statement, *other_arguments):
-        statements.append(statement)
+        # Uvicorn's task for the request. Other tasks deliver pushes at times of their own.
+        if asyncio.current_task().get_coro().__name__ == "run_asgi":
+            statements.append(statement)
 
     event.listen(Engine, "before_cursor_execute", record_statement)
     try:

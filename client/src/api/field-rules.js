@@ -1,5 +1,4 @@
-import Joi from 'joi';
-
+// Each rule is a function from Joi to a schema, because the browser loads Joi at the first validation.
 import { extractInviteCode, normaliseCode, normaliseDigits, normaliseName } from '~/utils/normalise-text';
 import { isServerUrlAllowed, parseServerUrl } from '~/utils/server-url';
 
@@ -13,11 +12,12 @@ const countCodePoints = (text) => [...text].length;
 
 /** A rule that converts the input with `normalise` and fails with the message that `findError` returns. */
 function createRule(normalise, findError) {
-  return Joi.any().custom((input, helpers) => {
-    const value = normalise(input);
-    const message = findError(value);
-    return message ? helpers.message({ custom: message }) : value;
-  });
+  return (Joi) =>
+    Joi.any().custom((input, helpers) => {
+      const value = normalise(input);
+      const message = findError(value);
+      return message ? helpers.message({ custom: message }) : value;
+    });
 }
 
 /** A name within the limits `{minLength, maxLength}`. */
@@ -57,15 +57,16 @@ export function createCallsignRule(t) {
   );
 }
 
-/** An email address. Append `.empty('')` to make it optional. */
+/** An email address. */
 export function createEmailRule(t) {
-  return Joi.string()
-    .trim()
-    .email({ tlds: false })
-    .messages({
-      'string.empty': t('validation.emailRequired'),
-      'string.email': t('validation.emailInvalid'),
-    });
+  return (Joi) =>
+    Joi.string()
+      .trim()
+      .email({ tlds: false })
+      .messages({
+        'string.empty': t('validation.emailRequired'),
+        'string.email': t('validation.emailInvalid'),
+      });
 }
 
 /** The emailed sign-in code. The server accepts the digits of any script. */
@@ -88,11 +89,12 @@ export function createInviteCodeRule(t) {
 
 /** A whole number within the limits `{minimum, maximum}`. */
 export function createIntegerRule(t, { minimum, maximum }) {
-  const integerSchema = Joi.number().integer().min(minimum).max(maximum);
   return createRule(
-    (input) => integerSchema.validate(normaliseDigits(String(input))).value,
+    (input) => Number(normaliseDigits(String(input))),
     (value) =>
-      integerSchema.validate(value).error ? t('validation.integerRange', { minimum, maximum }) : null,
+      Number.isInteger(value) && value >= minimum && value <= maximum
+        ? null
+        : t('validation.integerRange', { minimum, maximum }),
   );
 }
 

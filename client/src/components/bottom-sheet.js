@@ -1,5 +1,4 @@
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-
+import { GestureRoot } from '~/components/gestures/gesture-root';
 import { ModalFrame } from '~/components/modal-frame';
 import { SheetPanel } from '~/components/sheet-panel';
 import { useIsWide } from '~/hooks/use-is-wide';
@@ -18,13 +17,11 @@ export function BottomSheet({ isOpen, onClose, title, children }) {
       className={isWide ? 'justify-center pb-3' : 'justify-end'}
     >
       {/* On Android a Modal is outside the app's gesture root, so it needs its own. */}
-      <GestureHandlerRootView
-        style={{ flexShrink: 1, alignSelf: 'center', width: isWide ? WIDE_SHEET_WIDTH : '100%' }}
-      >
+      <GestureRoot style={{ flexShrink: 1, alignSelf: 'center', width: isWide ? WIDE_SHEET_WIDTH : '100%' }}>
         <SheetPanel title={title} onClose={onClose}>
           {children}
         </SheetPanel>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </ModalFrame>
   );
 }

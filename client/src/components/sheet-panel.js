@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DragArea } from '~/components/gestures/drag-area';
 import { IconButton } from '~/components/icon-button';
 import { Text } from '~/components/text';
 import { PAGE_PADDING } from '~/constants/theme';
@@ -25,16 +25,13 @@ export function SheetPanel({ title, onClose, children }) {
     offset.set(withTiming(0, { duration: 180 }));
   }, [offset]);
 
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY(8)
-    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => (translationY > DISMISS_DISTANCE ? onClose() : offset.set(withTiming(0))));
-
   return (
     <Animated.View style={[{ flexShrink: 1 }, offsetStyle]}>
       <View className={`shrink bg-card ${isWide ? 'rounded-[20px]' : 'rounded-t-[28px]'}`}>
-        <GestureDetector gesture={dragGesture}>
+        <DragArea
+          onDrag={(distance) => offset.set(Math.max(0, distance))}
+          onRelease={(distance) => (distance > DISMISS_DISTANCE ? onClose() : offset.set(withTiming(0)))}
+        >
           <View collapsable={false} className="pe-2 ps-5 pt-2">
             {isWide ? null : <View className="me-3 h-1 w-10 self-center rounded-full bg-control" />}
             <View className="flex-row items-center">
@@ -44,7 +41,7 @@ export function SheetPanel({ title, onClose, children }) {
               <IconButton icon="x" variant="plain" tone="muted" label={t('ui.close')} onPress={onClose} />
             </View>
           </View>
-        </GestureDetector>
+        </DragArea>
         <ScrollView keyboardShouldPersistTaps="handled">
           <View className="gap-2 px-3 pt-1" style={{ paddingBottom: insets.bottom + PAGE_PADDING }}>
             {children}

@@ -1,16 +1,26 @@
 import { joiResolver } from '@hookform/resolvers/joi';
-import Joi from 'joi';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '~/api/error-message';
+import { loadJoi } from '~/api/load-joi';
+
+function createResolver(rules, t) {
+  return async (...resolverArguments) => {
+    const Joi = await loadJoi().catch(() => null);
+    const [fieldName] = Object.keys(rules);
+    if (!Joi) return { values: {}, errors: { [fieldName]: { message: t('errors.network_error') } } };
+    const schemas = Object.entries(rules).map(([name, createSchema]) => [name, createSchema(Joi)]);
+    return joiResolver(Joi.object(Object.fromEntries(schemas)).unknown())(...resolverArguments);
+  };
+}
 
 /**
  * A form whose valid values go to `onSubmit`. When that rejects with an `ApiError`, the input stays and the
  * message appears beside its field, or else in `formError`.
  *
  * @param {object} options
- * @param {Record<string, import('joi').Schema>} options.rules Fields without a rule pass unchanged.
+ * @param {Record<string, (Joi: import('joi').Root) => import('joi').Schema>} options.rules Fields without a rule pass unchanged.
  * @param {object} options.defaultValues
  * @param {(values: object) => Promise<unknown>} options.onSubmit
  * @param {Record<string, string>} [options.fieldByErrorCode] The field that each API error code concerns.
@@ -19,7 +29,7 @@ export function useApiForm({ rules, defaultValues, onSubmit, fieldByErrorCode = 
   const { t } = useTranslation();
   const { control, handleSubmit, setError, reset, formState } = useForm({
     defaultValues,
-    resolver: joiResolver(Joi.object(rules).unknown()),
+    resolver: createResolver(rules, t),
   });
   const { isSubmitting, isSubmitted, isSubmitSuccessful, isDirty, errors } = formState;
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import Joi from 'joi';
 
 import {
   createCallsignRule,
@@ -40,7 +41,7 @@ test.each([
   ['usesLeft', ' 100 ', 100],
   ['serverUrl', 'Radio.Example.com/api/', 'https://radio.example.com/api'],
 ])('%s accepts %j as %j', (ruleName, input, expectedValue) => {
-  expect(RULES[ruleName].validate(input)).toEqual({ value: expectedValue });
+  expect(RULES[ruleName](Joi).validate(input)).toEqual({ value: expectedValue });
 });
 
 test.each([
@@ -59,7 +60,7 @@ test.each([
   ['serverUrl', '', 'serverUrlInvalid'],
   ['serverUrl', 'http://192.168.1.20:8000', 'serverUrlInsecure'],
 ])('%s refuses %j with %s', (ruleName, input, expectedKey) => {
-  expect(RULES[ruleName].validate(input).error.message).toBe(`validation.${expectedKey}`);
+  expect(RULES[ruleName](Joi).validate(input).error.message).toBe(`validation.${expectedKey}`);
 });
 
 test('normalising a name twice changes nothing more', () => {

@@ -1,6 +1,13 @@
-import { WebMapView } from './map-view.web';
-import { WebMarker } from './marker.web';
-import { WebCircle, WebPolyline } from './shapes.web';
+import { useContext } from 'react';
+
+import { GoogleMapsContext, LazyMapView } from './lazy-map-view.web';
+
+function createMapChild(componentName) {
+  return function MapChild(props) {
+    const Component = useContext(GoogleMapsContext)[componentName];
+    return <Component {...props} />;
+  };
+}
 
 /** @returns {import('./types').MapAdapter} */
 export function createMap() {
@@ -9,9 +16,9 @@ export function createMap() {
   const mapId = process.env.EXPO_PUBLIC_GOOGLE_MAPS_MAP_ID;
   return {
     isConfigured: Boolean(apiKey && mapId),
-    MapView: (props) => <WebMapView apiKey={apiKey} mapId={mapId} {...props} />,
-    Marker: WebMarker,
-    Polyline: WebPolyline,
-    Circle: WebCircle,
+    MapView: (props) => <LazyMapView apiKey={apiKey} mapId={mapId} {...props} />,
+    Marker: createMapChild('WebMarker'),
+    Polyline: createMapChild('WebPolyline'),
+    Circle: createMapChild('WebCircle'),
   };
 }

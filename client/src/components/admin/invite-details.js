@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { useDispatch } from 'react-redux';
 
 import { useRevokeInvite } from '~/api/invites';
 import { useOrganisation } from '~/api/organisations';
 import { Badge } from '~/components/badge';
 import { Banner } from '~/components/banner';
+import { QrCode } from '~/components/admin/qr-code';
 import { Button } from '~/components/button';
 import { Card } from '~/components/card';
 import { MutationDialog } from '~/components/mutation-dialog';
@@ -62,7 +62,7 @@ export function InviteDetails({ invite }) {
           aria-label={t('admin.invite.qrCode')}
           className="overflow-hidden rounded-2xl"
         >
-          <QRCode value={invite.url} size={QR_CODE_SIZE} quietZone={QR_QUIET_ZONE} />
+          <QrCode value={invite.url} size={QR_CODE_SIZE} quietZone={QR_QUIET_ZONE} />
         </View>
         <Text variant="display" selectable testID="invite-code" className="pt-2 tracking-[3px]">
           {code}

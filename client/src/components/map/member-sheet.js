@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useChannels } from '~/api/channels';
 import { Avatar } from '~/components/avatar';
 import { Button } from '~/components/button';
+import { DragArea } from '~/components/gestures/drag-area';
 import { IconButton } from '~/components/icon-button';
 import { MemberStats } from '~/components/map/member-stats';
 import { MemberStatusText } from '~/components/map/member-status-text';
@@ -32,10 +32,6 @@ export function MemberSheet({ entry, origin, trail, onCenter, onShowTrail, onClo
   // A short phone is narrow too, and the other button's label must fit on one line.
   const isCenterCompact = isCollapsible && Boolean(children);
   const hasStatusText = isCollapsed || entry.isSos || entry.isStale || entry.isSharingOff;
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY(8)
-    .onEnd(({ translationY }) => translationY > DISMISS_DISTANCE && onClose());
 
   const collapseBefore = (moveMap) => () => {
     setIsExpanded(false);
@@ -50,7 +46,7 @@ export function MemberSheet({ entry, origin, trail, onCenter, onShowTrail, onClo
       style={FLOATING_SHADOW}
       onAccessibilityEscape={onClose}
     >
-      <GestureDetector gesture={dragGesture}>
+      <DragArea onRelease={(distance) => distance > DISMISS_DISTANCE && onClose()}>
         <View collapsable={false} className="px-3 pb-2.5 pt-2">
           <View className="mb-1 h-1 w-10 self-center rounded-full bg-control" />
           <View className="flex-row items-center gap-3">
@@ -86,7 +82,7 @@ export function MemberSheet({ entry, origin, trail, onCenter, onShowTrail, onClo
             </View>
           </View>
         </View>
-      </GestureDetector>
+      </DragArea>
       <ScrollView>
         <View className="gap-1.5 px-3 pb-3">
           {isCollapsed ? null : (

@@ -1,16 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { ConfirmDialog } from '~/components/confirm-dialog';
+import { LongPressArea } from '~/components/gestures/long-press-area';
 import { SosPill } from '~/components/sos/sos-pill';
 import { SOS_HOLD_DURATION_MS } from '~/constants/sos';
 import { useRuntime } from '~/contexts/runtime-context';
-
-/** A shaking hand must not end the hold. */
-const MAX_DRIFT = 120;
-const HIT_SLOP = 8;
 
 /** Returns the View props that call `onActivate` for a screen reader or a keyboard, and never for a touch. */
 function getActivationProps(onActivate) {
@@ -47,27 +43,26 @@ export function SosHoldButton({ orgId, channelKey, isLarge }) {
     setIsConfirming(true);
   }
 
-  const gesture = Gesture.LongPress()
-    .withTestId('sos-hold')
-    .runOnJS(true)
-    .minDuration(SOS_HOLD_DURATION_MS)
-    .maxDistance(MAX_DRIFT)
-    .shouldCancelWhenOutside(false)
-    .hitSlop(HIT_SLOP)
-    .onBegin(() => {
-      setIsHeld(true);
-      hold.start();
-      queue.preparePosition();
-    })
-    .onStart(sendAlert)
-    .onFinalize(() => {
-      hold.abort();
-      setIsHeld(false);
-    });
+  function beginHold() {
+    setIsHeld(true);
+    hold.start();
+    queue.preparePosition();
+  }
+
+  function endHold() {
+    hold.abort();
+    setIsHeld(false);
+  }
 
   return (
     <>
-      <GestureDetector gesture={gesture}>
+      <LongPressArea
+        testId="sos-hold"
+        durationMs={SOS_HOLD_DURATION_MS}
+        onBegin={beginHold}
+        onComplete={sendAlert}
+        onEnd={endHold}
+      >
         <View
           accessible
           collapsable={false}
@@ -79,7 +74,7 @@ export function SosHoldButton({ orgId, channelKey, isLarge }) {
         >
           <SosPill isLarge={isLarge} isHeld={isHeld} />
         </View>
-      </GestureDetector>
+      </LongPressArea>
       <ConfirmDialog
         isDestructive
         isOpen={isConfirming}

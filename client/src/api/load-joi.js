@@ -1,0 +1,4 @@
+import Joi from 'joi';
+
+/** Resolves to Joi. */
+export const loadJoi = async () => Joi;

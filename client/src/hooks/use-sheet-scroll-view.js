@@ -1,0 +1,1 @@
+export { useBottomSheetScrollableCreator as useSheetScrollView } from '@gorhom/bottom-sheet';
