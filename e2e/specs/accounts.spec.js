@@ -12,7 +12,7 @@ const TWO_USERS = [{ displayName: 'Maya Okafor' }, { displayName: 'Luis Bravo' }
 
 const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
-test('a newcomer founds an organisation, and a second person follows the invite link and talks', async ({
+test('a new user creates an organisation, and a second person follows the invite link and talks', async ({
   openApp,
   waitForMail,
 }) => {

@@ -64,7 +64,7 @@ export function createBle() {
         .catch(() => {});
     }
 
-    function fail(reason) {
+    function reportFailure(reason) {
       if (isClosed) return;
       close();
       onClosed(reason);
@@ -74,19 +74,19 @@ export function createBle() {
       const device = await getManager().connectToDevice(deviceId);
       const { serviceUUIDs } = await device.discoverAllServicesAndCharacteristics();
       if (isClosed) return;
-      if (!serviceUUIDs.includes(BUTTON_SERVICE_UUID)) return fail('notAButton');
+      if (!serviceUUIDs.includes(BUTTON_SERVICE_UUID)) return reportFailure('notAButton');
       subscriptions.push(
-        device.onDisconnected(() => fail('disconnected')),
+        device.onDisconnected(() => reportFailure('disconnected')),
         device.monitorCharacteristicForService(
           BUTTON_SERVICE_UUID,
           BUTTON_CHARACTERISTIC_UUID,
-          (error, update) => (error ? fail('disconnected') : onButton(isNonZero(update.value))),
+          (error, update) => (error ? reportFailure('disconnected') : onButton(isNonZero(update.value))),
         ),
       );
       onConnected();
     }
 
-    openConnection().catch(() => fail('disconnected'));
+    openConnection().catch(() => reportFailure('disconnected'));
     return close;
   }
 

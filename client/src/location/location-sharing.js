@@ -64,7 +64,7 @@ export function startLocationSharing({ adapters, api, i18n, radio, ready, sessio
   const getOwner = ({ userId, orgId }) => ({ userId, orgId });
   const turnOff = () => store.dispatch(updateSettings({ sharingOn: false }));
 
-  async function initialise() {
+  async function initialiseSharing() {
     const [queue] = await Promise.all([openFixQueue({ storage, reportError }), ready]);
     const getConnectedOrgId = () => store.getState().settings.selectedOrgId;
     const uploadQueuedFixes = createFixUploader({
@@ -107,7 +107,7 @@ export function startLocationSharing({ adapters, api, i18n, radio, ready, sessio
     return { queue, uploadQueuedFixes };
   }
 
-  const initialisation = initialise();
+  const initialisation = initialiseSharing();
 
   async function handleLocations(locations) {
     const { queue, uploadQueuedFixes } = await initialisation;

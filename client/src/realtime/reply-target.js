@@ -13,9 +13,9 @@ export function createReplyTarget({ clock, state }) {
     state.update({ replyTarget: null });
   }
 
-  function expire() {
+  function expireTarget() {
     // Removing the button while it is held would end the reply.
-    if (isReplying()) timeout.start(expire, REPLY_WINDOW_MS);
+    if (isReplying()) timeout.start(expireTarget, REPLY_WINDOW_MS);
     else clear();
   }
 
@@ -24,7 +24,7 @@ export function createReplyTarget({ clock, state }) {
     const isScanned = getPriority(stream, state.get()) === PRIORITY.scanned;
     if (!isScanned || !state.get().joinedChannelKeys.includes(channelKey) || isReplying()) return;
     state.update({ replyTarget: { channelKey, speakerId } });
-    timeout.start(expire, REPLY_WINDOW_MS);
+    timeout.start(expireTarget, REPLY_WINDOW_MS);
   }
 
   return { handleStreamEnd, clear };

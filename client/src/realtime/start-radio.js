@@ -32,22 +32,24 @@ export function startRadio(runtime) {
   const { adapters, store, session, queryClient } = runtime;
   const radio = createRadio(adapters);
   const applyConfig = () => radio.configure(getConfig(runtime));
-  const invalidate = (...queryKey) => queryClient.invalidateQueries({ queryKey });
+  const invalidateResource = (...queryKey) => queryClient.invalidateQueries({ queryKey });
 
   store.subscribe(applyConfig);
   session.subscribe(applyConfig);
-  radio.onEvent('resource.changed', ({ resource }) => invalidate(resource));
+  radio.onEvent('resource.changed', ({ resource }) => invalidateResource(resource));
   radio.onEvent('transmission.logged', ({ channelKey }) =>
     // Every channel's log lists the broadcasts.
-    channelKey === BROADCAST_KEY ? invalidate('transmissions') : invalidate('transmissions', channelKey),
+    channelKey === BROADCAST_KEY
+      ? invalidateResource('transmissions')
+      : invalidateResource('transmissions', channelKey),
   );
   // No event reported what changed while the socket was closed or the channel was not joined.
   radio.onEvent('connected', ({ isReconnect }) => isReconnect && queryClient.invalidateQueries());
-  radio.onEvent('joined', ({ channelKey }) => invalidate('transmissions', channelKey));
+  radio.onEvent('joined', ({ channelKey }) => invalidateResource('transmissions', channelKey));
   // Fresh lists deselect the organisation or the channel that the user has lost.
   radio.onEvent('rejected', ({ reason }) =>
-    reason === 'invalidSession' ? session.expire() : invalidate('organisations'),
+    reason === 'invalidSession' ? session.expire() : invalidateResource('organisations'),
   );
-  radio.onEvent('error', ({ code }) => code === 'channel_not_found' && invalidate('channels'));
+  radio.onEvent('error', ({ code }) => code === 'channel_not_found' && invalidateResource('channels'));
   return radio;
 }

@@ -29,14 +29,14 @@ beforeAll(async () => {
   codec = await instantiateOpus(readFileSync(require.resolve('@evan/opus/wasm/opus.wasm')));
 });
 
-function transcode(inputFrames, decoder = codec.createDecoder()) {
+function transcodeFrames(inputFrames, decoder = codec.createDecoder()) {
   const encoder = codec.createEncoder(STREAM_PROFILES.standard);
   return inputFrames.flatMap((frame) => [...decoder.decode(encoder.encode(frame))]);
 }
 
 test('a round trip preserves the waveform', () => {
   const input = frames.slice(10, 30).flatMap((frame) => [...frame]);
-  const output = transcode(frames.slice(0, 32)).slice(10 * FRAME_SAMPLES);
+  const output = transcodeFrames(frames.slice(0, 32)).slice(10 * FRAME_SAMPLES);
 
   const correlations = Array.from({ length: 160 }, (_, lag) => {
     const product = input.reduce((sum, sample, index) => sum + sample * output[index + lag], 0);
@@ -48,7 +48,7 @@ test('a round trip preserves the waveform', () => {
 
 test('concealment continues the sound for one frame', () => {
   const decoder = codec.createDecoder();
-  transcode(frames.slice(0, 10), decoder);
+  transcodeFrames(frames.slice(0, 10), decoder);
 
   const frame = decoder.conceal();
 

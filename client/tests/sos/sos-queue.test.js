@@ -5,6 +5,7 @@ import { buildLocation } from '../fakes/location';
 import { createFakeStorage } from '../fakes/storage';
 import { createTestRuntime } from '../helpers/create-test-runtime';
 import { buildUser, CHANNEL_ID, ORG_ID, USER_ID } from '../helpers/fixtures';
+import { flushFakeTimers } from '../helpers/flush';
 import {
   ACCEPTING_ROUTES,
   ACKNOWLEDGED,
@@ -21,7 +22,6 @@ const READ = `GET ${ALERT_ROUTE}`;
 const OFFLINE_ROUTES = { [CREATE]: dropConnection, [CANCEL]: dropConnection, [READ]: dropConnection };
 
 const hangRequest = () => new Promise(() => {});
-const flushWork = () => jest.advanceTimersByTimeAsync(0);
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -29,7 +29,7 @@ afterEach(() => jest.useRealTimers());
 async function startPhone({ routes, ...options } = {}) {
   const context = await createTestRuntime({ routes: { ...ACCEPTING_ROUTES, ...routes }, ...options });
   const { queue } = context.runtime.sos;
-  await flushWork();
+  await flushFakeTimers();
   const getEntry = () => findVisibleEntry(queue.getEntries());
   return {
     ...context,
@@ -38,11 +38,11 @@ async function startPhone({ routes, ...options } = {}) {
     getStatus: () => getEntry() && getEntryStatus(getEntry()),
     sendAlert() {
       queue.sendAlert({ orgId: ORG_ID, channelKey: CHANNEL_ID });
-      return flushWork();
+      return flushFakeTimers();
     },
     advanceClock(durationMs) {
       context.adapters.clock.advance(durationMs);
-      return flushWork();
+      return flushFakeTimers();
     },
   };
 }
@@ -60,7 +60,7 @@ test('attaches the position that was read during the hold, with sharing off', as
   const phone = await startPhone();
   phone.adapters.location.lastKnownLocation = buildLocation(phone.adapters.clock.now());
   phone.queue.preparePosition();
-  await flushWork();
+  await flushFakeTimers();
 
   await phone.sendAlert();
 
@@ -111,7 +111,7 @@ test('retries at once when the network returns', async () => {
   phone.http.setRoutes(ACCEPTING_ROUTES);
 
   phone.adapters.network.setOnline(true);
-  await flushWork();
+  await flushFakeTimers();
 
   expect(phone.getStatus()).toBe('delivered');
 });
@@ -127,7 +127,7 @@ test('does not say "queued" until the alert is on the disk', async () => {
   await phone.sendAlert();
   expect(phone.getStatus()).toBe('sending');
   pendingWrites.forEach((finishWrite) => finishWrite());
-  await flushWork();
+  await flushFakeTimers();
 
   expect(phone.getStatus()).toBe('queued');
 });
@@ -222,7 +222,7 @@ test('a change of status in the foreground removes the notification of the earli
   phone.http.setRoutes(ACCEPTING_ROUTES);
 
   appState.setActive(true);
-  await flushWork();
+  await flushFakeTimers();
 
   expect(notifications.shown.has('sos.own')).toBe(false);
 });
@@ -245,7 +245,7 @@ test.each([
   const phone = await startPhone({ routes: OFFLINE_ROUTES });
   await phone.sendAlert();
   phone.queue.cancelAlert(phone.getEntry().id);
-  await flushWork();
+  await flushFakeTimers();
   expect(phone.getEntry()).toBeNull();
   phone.http.setRoutes({ ...ACCEPTING_ROUTES, [CANCEL]: handler });
 
@@ -260,7 +260,7 @@ test('a cancellation that comes too late shows the alert as delivered', async ()
   phone.http.setRoutes({ ...ACCEPTING_ROUTES, [CANCEL]: refuse(409, 'sos_cancel_expired') });
 
   phone.queue.cancelAlert(phone.getEntry().id);
-  await flushWork();
+  await flushFakeTimers();
 
   expect(phone.getStatus()).toBe('delivered');
   expect(phone.runtime.store.getState().toasts[0].message).toMatch(/^Too late/);
@@ -274,7 +274,7 @@ test('a hanging creation does not delay the cancellation of an alert that the so
   phone.adapters.socket.current.receive({ type: 'sos.state', alert: buildAlert({ id, userId: USER_ID }) });
 
   phone.queue.cancelAlert(id);
-  await flushWork();
+  await flushFakeTimers();
 
   expect(phone.queue.getEntries()).toEqual([]);
 });

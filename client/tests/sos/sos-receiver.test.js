@@ -2,9 +2,8 @@ import fc from 'fast-check';
 
 import { createTestRuntime } from '../helpers/create-test-runtime';
 import { buildOrganisation, USER_ID } from '../helpers/fixtures';
+import { flushFakeTimers } from '../helpers/flush';
 import { ACKNOWLEDGED, buildAlert, RESOLVED } from '../helpers/sos-fixtures';
-
-const flushWork = () => jest.advanceTimersByTimeAsync(0);
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -13,7 +12,7 @@ async function startPhone(options) {
   const context = await createTestRuntime(options);
   const { socket, clock, playback } = context.adapters;
   socket.current.accept();
-  await flushWork();
+  await flushFakeTimers();
   return {
     ...context,
     getSnapshot: context.runtime.sos.receiver.getSnapshot,
@@ -95,7 +94,7 @@ test('an event that overtakes the list is kept', async () => {
   phone.receiveAlert();
 
   answerRequest({ items: [] });
-  await flushWork();
+  await flushFakeTimers();
 
   expect(phone.getSnapshot().alerts).toHaveLength(1);
 });
@@ -107,7 +106,7 @@ test('an alert that closed during a disconnection disappears on reconnecting', a
   phone.adapters.clock.advance(2000);
 
   phone.adapters.socket.current.accept();
-  await flushWork();
+  await flushFakeTimers();
 
   expect(phone.getSnapshot().alerts).toEqual([]);
 });
@@ -118,7 +117,7 @@ test('an alert arrives without a socket', async () => {
   phone.http.setRoutes({ 'GET /me/sos-alerts': { items: [buildAlert()] } });
 
   phone.adapters.clock.advance(15_000);
-  await flushWork();
+  await flushFakeTimers();
 
   expect(phone.getSnapshot().presentedIds).toEqual(['alert-1']);
 });
@@ -128,7 +127,7 @@ test('a push in the foreground presents an alert that a half-open socket has los
   phone.http.setRoutes({ 'GET /me/sos-alerts': { items: [buildAlert()] } });
 
   phone.adapters.push.receive({ type: 'sos' });
-  await flushWork();
+  await flushFakeTimers();
 
   expect(phone.getSnapshot().presentedIds).toEqual(['alert-1']);
 });

@@ -34,7 +34,7 @@ async def receive_packets(client):
     return [base64.b64decode(frame["payload"]) for frame in await client.drain("audio")]
 
 
-async def test_newcomer_hears_the_greeting(client):
+async def test_new_member_receives_the_greeting(client):
     assert await receive_packets(client) == phrases.read_packets(phrases.GREETING)
 
 

@@ -28,7 +28,7 @@ async def test_code_has_eight_characters_without_look_alikes(code):
     assert re.fullmatch(r"[2-9A-HJKMNP-Z]{8}", code)
 
 
-async def test_newcomer_joins_with_the_role_of_the_invite(team, invitee):
+async def test_invitee_joins_with_the_role_of_the_invite(team, invitee):
     code = await create_invite(team.owner, team.org_id, role="supervisor", usesLeft=3)
 
     organisation = (await join_organisation(invitee, code)).json()

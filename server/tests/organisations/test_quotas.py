@@ -18,7 +18,7 @@ async def test_concurrent_requests_cannot_exceed_the_channel_limit(team, monkeyp
     assert refusals == [(409, "channel_limit_reached")] * 2
 
 
-async def test_full_organisation_refuses_a_newcomer(server, team, monkeypatch):
+async def test_full_organisation_refuses_an_invitee(server, team, monkeypatch):
     monkeypatch.setattr(limits, "ORGANISATION_MAX_MEMBERS", 3)
     code = await create_invite(team.owner, team.org_id)
 

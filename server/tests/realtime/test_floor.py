@@ -34,7 +34,7 @@ def build_floor(connection_id, channel_key, kind=FloorKind.NORMAL):
     )
 
 
-def decide(held_floors, candidate):
+def get_decision(held_floors, candidate):
     return decide_request({floor.channel_key: floor for floor in held_floors}, candidate)
 
 
@@ -45,37 +45,39 @@ DIRECT = build_floor("d", "ds_1")
 
 
 def test_channels_have_independent_floors():
-    assert decide([YARD], build_floor("e", "north")) == Granted(())
+    assert get_decision([YARD], build_floor("e", "north")) == Granted(())
 
 
 def test_holder_that_asks_again_keeps_its_grant():
-    assert decide([YARD], replace(YARD, stream_id=2, granted_at_ms=500)) == AlreadyHeld(YARD)
+    assert get_decision([YARD], replace(YARD, stream_id=2, granted_at_ms=500)) == AlreadyHeld(YARD)
 
 
 def test_grant_on_another_key_releases_the_connections_floor():
-    assert decide([YARD], build_floor("a", "north")) == Granted((Release(YARD, ReleaseReason.RELEASED),))
+    assert get_decision([YARD], build_floor("a", "north")) == Granted(
+        (Release(YARD, ReleaseReason.RELEASED),)
+    )
 
 
 def test_sos_preempts_only_its_own_channel():
-    assert decide([YARD, build_floor("e", "north")], SOS) == Granted(
+    assert get_decision([YARD, build_floor("e", "north")], SOS) == Granted(
         (Release(YARD, ReleaseReason.PREEMPTED),)
     )
 
 
 def test_sos_does_not_preempt_sos():
-    assert decide([SOS], build_floor("e", "yard", FloorKind.SOS)) == Busy(SOS)
+    assert get_decision([SOS], build_floor("e", "yard", FloorKind.SOS)) == Busy(SOS)
 
 
 def test_broadcast_does_not_preempt_sos_or_a_direct_session():
-    assert decide([SOS, DIRECT], BROADCAST) == Granted(())
+    assert get_decision([SOS, DIRECT], BROADCAST) == Granted(())
 
 
 def test_broadcast_blocks_a_normal_request():
-    assert decide([BROADCAST], YARD) == Busy(BROADCAST)
+    assert get_decision([BROADCAST], YARD) == Busy(BROADCAST)
 
 
 def test_broadcast_does_not_block_sos_or_a_direct_session():
-    assert [decide([BROADCAST], SOS), decide([BROADCAST], DIRECT)] == [Granted(()), Granted(())]
+    assert [get_decision([BROADCAST], SOS), get_decision([BROADCAST], DIRECT)] == [Granted(()), Granted(())]
 
 
 def test_late_timer_logs_no_more_than_the_time_limit():
@@ -121,7 +123,7 @@ def test_invariants_hold_after_any_sequence_of_requests(operations):
             floors = [floor for floor in floors if floor.connection_id != connection_id]
             continue
         candidate = build_floor(connection_id, *target)
-        decision = decide(floors, candidate)
+        decision = get_decision(floors, candidate)
         if isinstance(decision, Granted):
             for release in decision.releases:
                 is_own = release.floor.connection_id == connection_id

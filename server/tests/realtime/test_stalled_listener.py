@@ -20,7 +20,7 @@ def settings(request, settings, tmp_path):
 
 
 @pytest.fixture
-async def stalled(server, sockets, team):
+async def stalled_listener(server, sockets, team):
     """The supervisor's socket, joined to the public channel."""
     tcp_socket = socket.socket()
     tcp_socket.setsockopt(socket.SOL_SOCKET, socket.SO_RCVBUF, 4096)
@@ -46,7 +46,7 @@ async def send_backlog(server, team, byte_count):
             queue_event(session, event)
 
 
-async def test_stalled_listener_loses_only_its_own_audio(sockets, team, stalled):
+async def test_stalled_listener_loses_only_its_own_audio(sockets, team, stalled_listener):
     message_count = 1200
     speaker = await sockets.connect(team.member, team.org_id, team.channel_id, is_binary=True)
     listener = await sockets.connect(team.owner, team.org_id, team.channel_id, is_binary=True)
@@ -58,22 +58,22 @@ async def test_stalled_listener_loses_only_its_own_audio(sockets, team, stalled)
         assert (await listener.receive("binary"))["data"] == message
     await speaker.release_floor(team.channel_id)
 
-    stalled.websocket.transport.resume_reading()
-    await stalled.receive("floor.released")
-    assert len(await stalled.drain("binary")) < message_count / 10
+    stalled_listener.websocket.transport.resume_reading()
+    await stalled_listener.receive("floor.released")
+    assert len(await stalled_listener.drain("binary")) < message_count / 10
 
 
-async def test_backlog_of_control_events_disconnects_the_listener(server, team, stalled, listener):
+async def test_backlog_of_control_events_disconnects_the_listener(server, team, stalled_listener, listener):
     await send_backlog(server, team, 2 * MAX_BUFFERED_CONTROL_BYTES)
 
     presence = await listener.receive("presence")
     assert (presence["userId"], presence["isOnline"]) == (team.supervisor.id, False)
 
 
-async def test_missed_ping_disconnects_a_listener_with_unsent_data(server, team, stalled, listener):
+async def test_missed_ping_disconnects_a_listener_with_unsent_data(server, team, stalled_listener, listener):
     await send_backlog(server, team, MAX_BUFFERED_CONTROL_BYTES // 2)
 
-    server.find_protocol(stalled).keepalive_timeout()
+    server.find_protocol(stalled_listener).keepalive_timeout()
 
     presence = await listener.receive("presence")
     assert (presence["userId"], presence["isOnline"]) == (team.supervisor.id, False)

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -12,6 +11,7 @@ import { Screen } from '~/components/screen';
 import { SosButton } from '~/components/sos/sos-button';
 import { AudioRouteControl } from '~/components/talk/audio-route-control';
 import { RecentList } from '~/components/talk/recent-list';
+import { RideModeControl } from '~/components/talk/ride-mode-control';
 import { TalkControl } from '~/components/talk/talk-control';
 import { TalkPane } from '~/components/talk/talk-pane';
 import { useReplayControl } from '~/components/talk/use-replay-control';
@@ -70,11 +70,7 @@ export function DirectTalkView({ call }) {
             <>
               <TalkControl {...replayControl} />
               <AudioRouteControl />
-              <TalkControl
-                icon="maximize"
-                label={t('talk.control.rideMode')}
-                onPress={() => router.navigate('/ride')}
-              />
+              <RideModeControl />
             </>
           }
         />

@@ -14,6 +14,7 @@ import { SosButton } from '~/components/sos/sos-button';
 import { AudioRouteControl } from '~/components/talk/audio-route-control';
 import { ChannelPanel } from '~/components/talk/channel-panel';
 import { ChannelSubtitle } from '~/components/talk/channel-subtitle';
+import { RideModeControl } from '~/components/talk/ride-mode-control';
 import { TalkControl } from '~/components/talk/talk-control';
 import { TalkPane } from '~/components/talk/talk-pane';
 import { useReplayControl } from '~/components/talk/use-replay-control';
@@ -85,11 +86,7 @@ export function ChannelTalkView({ channel, backHref }) {
                 <TalkControl {...replayControl} />
                 <ScanControl />
                 <AudioRouteControl />
-                <TalkControl
-                  icon="maximize"
-                  label={t('talk.control.rideMode')}
-                  onPress={() => router.navigate('/ride')}
-                />
+                <RideModeControl />
               </>
             }
           />
