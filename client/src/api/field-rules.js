@@ -4,8 +4,8 @@ import { isServerUrlAllowed, parseServerUrl } from '~/utils/server-url';
 
 import constraints from './generated/constraints.json';
 
-export const SIGN_IN_CODE_LENGTH = 6;
-export const INVITE_CODE_LENGTH = 8;
+const SIGN_IN_CODE_LENGTH = 6;
+const INVITE_CODE_LENGTH = 8;
 
 // Joi's own length rules count UTF-16 units, and the server counts code points.
 const countCodePoints = (text) => [...text].length;

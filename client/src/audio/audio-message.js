@@ -1,7 +1,7 @@
 import { MAX_PACKET_BYTES } from './audio-format';
 
 const HEADER_BYTES = 6;
-export const MAX_PACKETS_PER_MESSAGE = 5;
+const MAX_PACKETS_PER_MESSAGE = 5;
 
 /**
  * @typedef {object} AudioMessage

@@ -1,4 +1,4 @@
-const PRIMARY_BUTTON = 0;
+import { PRIMARY_BUTTON } from '~/constants/dom';
 
 /** Returns View props that report a hold. `onActivate` is Enter or a screen reader's click. */
 export function useHoldHandlers({ isDisabled, onPress, onRelease, onCancel, onActivate }) {

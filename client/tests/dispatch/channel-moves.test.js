@@ -1,6 +1,6 @@
 import { getSelectedChannelId } from '~/redux/settings-slice';
 
-import { refuse } from '../fakes/http';
+import { createErrorHandler } from '../fakes/http';
 import { connectRuntime } from '../helpers/connect-runtime';
 import { buildChannel, CHANNEL_ID } from '../helpers/fixtures';
 import { flushPromises } from '../helpers/flush';
@@ -82,7 +82,7 @@ test('in the background a move raises a notification', async () => {
 });
 
 test('a move applies when the names cannot be loaded', async () => {
-  const refusal = refuse(403, 'forbidden');
+  const refusal = createErrorHandler(403, 'forbidden');
   const routes = { 'GET /orgs/:orgId/members': refusal, 'GET /orgs/:orgId/channels': refusal };
   const device = await createDevice({ routes });
 

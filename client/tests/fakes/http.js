@@ -1,7 +1,7 @@
 import { AxiosError } from 'axios';
 
 /** Returns a route handler that answers with the server's error body. */
-export function refuse(status, code, fields) {
+export function createErrorHandler(status, code, fields) {
   return () => {
     throw Object.assign(new Error(code), { response: { status, data: { code, message: code, fields } } });
   };
@@ -28,7 +28,7 @@ export function createFakeHttp(initialRoutes = {}) {
     const route = `${config.method.toUpperCase()} ${config.url}`;
     const [pattern, handler] = routes.find(([candidate]) => matchRoute(candidate, route)) ?? [
       route,
-      refuse(404, 'not_found'),
+      createErrorHandler(404, 'not_found'),
     ];
     const request = {
       route,

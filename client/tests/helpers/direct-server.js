@@ -1,4 +1,4 @@
-import { refuse } from '../fakes/http';
+import { createErrorHandler } from '../fakes/http';
 import { ORG_ID, USER_ID } from './fixtures';
 
 export const PEER_ID = 'u_luis';
@@ -39,7 +39,7 @@ export function createDirectServer(initialSessions = []) {
   function changeState(nextStates) {
     return ({ params: { id } }) => {
       const state = nextStates[sessions.get(id).state];
-      return state ? saveSession({ id, state }) : refuse(409, 'direct_session_not_ringing')();
+      return state ? saveSession({ id, state }) : createErrorHandler(409, 'direct_session_not_ringing')();
     };
   }
 

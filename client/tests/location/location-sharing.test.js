@@ -4,7 +4,7 @@ import { getWatchdogTimeoutMs } from '~/location/watchdog';
 import { selectOrganisation, updateSettings } from '~/redux/settings-slice';
 import { createRuntime } from '~/runtime';
 
-import { dropConnection, refuse } from '../fakes/http';
+import { dropConnection, createErrorHandler } from '../fakes/http';
 import { buildLocation, createFakeLocation } from '../fakes/location';
 import { createTestRuntime } from '../helpers/create-test-runtime';
 import { ORG_ID, buildMember } from '../helpers/fixtures';
@@ -115,7 +115,7 @@ test('turning sharing off tells the server at once', async () => {
 
 test('a removal that only the upload reveals stops tracking', async () => {
   const { adapters, deliverFixes } = await startSharing({
-    routes: { [UPLOAD_ROUTE]: refuse(403, 'not_a_member') },
+    routes: { [UPLOAD_ROUTE]: createErrorHandler(403, 'not_a_member') },
   });
 
   await deliverFixes(1);

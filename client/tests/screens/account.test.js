@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { refuse } from '../fakes/http';
+import { createErrorHandler } from '../fakes/http';
 import { buildOrganisation, buildUser } from '../helpers/fixtures';
 import { pressButton, typeInto } from '../helpers/interactions';
 import { renderApp } from '../helpers/render-app';
@@ -42,7 +42,10 @@ test('offers to remove a photo once it is uploaded', async () => {
 });
 
 test('a file that is not a photo gets a message', async () => {
-  await renderApp({ url: '/profile', routes: { 'PUT /me/photo': refuse(415, 'photo_unsupported') } });
+  await renderApp({
+    url: '/profile',
+    routes: { 'PUT /me/photo': createErrorHandler(415, 'photo_unsupported') },
+  });
 
   await pressButton('Add photo');
 

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
-import { dropConnection, refuse } from '../fakes/http';
+import { dropConnection, createErrorHandler } from '../fakes/http';
 import { replaceOrganisation } from '../helpers/dispatch-driver';
 import { buildChannel, buildMember, buildOrganisation, CHANNEL_ID, USER_ID } from '../helpers/fixtures';
 import { pressButton, typeInto } from '../helpers/interactions';
@@ -118,7 +118,7 @@ test('PTT works without leaving the dashboard', async () => {
 
 test("a row's microphone starts an admin call", async () => {
   const route = 'POST /orgs/:orgId/direct-sessions';
-  const { http } = await renderDashboard({ routes: { [route]: refuse(409, 'callee_busy') } });
+  const { http } = await renderDashboard({ routes: { [route]: createErrorHandler(409, 'callee_busy') } });
 
   await pressButton(/Admin call.*Amir Khan/);
 
@@ -127,7 +127,7 @@ test("a row's microphone starts an admin call", async () => {
 
 test('a move to a private channel grants access only after the supervisor agrees', async () => {
   const { http } = await renderDashboard({
-    routes: { [MOVE_ROUTE]: refuse(409, 'channel_access_required') },
+    routes: { [MOVE_ROUTE]: createErrorHandler(409, 'channel_access_required') },
   });
   await chooseMoveDestination('Shift leads');
   await screen.findByText('Give access to Shift leads?');

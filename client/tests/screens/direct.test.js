@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
-import { refuse } from '../fakes/http';
+import { createErrorHandler } from '../fakes/http';
 import {
   buildDirectSession,
   createDirectServer,
@@ -132,7 +132,7 @@ describe('starting a call', () => {
   test('a busy callee is reported, and the picker stays open', async () => {
     await renderDirect({
       url: '/new-direct-talk',
-      routes: { 'POST /orgs/:orgId/direct-sessions': refuse(409, 'callee_busy') },
+      routes: { 'POST /orgs/:orgId/direct-sessions': createErrorHandler(409, 'callee_busy') },
     });
 
     await pressButton(/^Direct talk with Luis Bravo/);

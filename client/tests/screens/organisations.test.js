@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { refuse } from '../fakes/http';
+import { createErrorHandler } from '../fakes/http';
 import { buildChannel, buildOrganisation, ORG_ID, USER_ID } from '../helpers/fixtures';
 import { pressButton, typeInto } from '../helpers/interactions';
 import { renderApp } from '../helpers/render-app';
@@ -19,7 +19,10 @@ test('a new organisation opens on its empty channel list', async () => {
 });
 
 test('a refused invite code says "Invite not valid"', async () => {
-  await renderApp({ organisation: null, routes: { 'POST /orgs/join': refuse(403, 'invite_invalid') } });
+  await renderApp({
+    organisation: null,
+    routes: { 'POST /orgs/join': createErrorHandler(403, 'invite_invalid') },
+  });
   await pressButton('Join with a code');
 
   await typeInto('Invite code', 'abcd-2345');
@@ -90,7 +93,7 @@ test('a removed member is taken to the organisation list', async () => {
   const organisations = [buildOrganisation({ role: 'member' })];
   const refuseRemovedMember = () => {
     organisations.pop();
-    refuse(403, 'not_a_member')();
+    createErrorHandler(403, 'not_a_member')();
   };
 
   await renderApp({

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
-import { refuse } from '../fakes/http';
+import { createErrorHandler } from '../fakes/http';
 import { TOKEN } from '../helpers/create-test-runtime';
 import { buildOrganisation, buildUser } from '../helpers/fixtures';
 import { pressButton, typeInto } from '../helpers/interactions';
@@ -53,7 +53,7 @@ test('an emailed code typed with a space leads to the organisation list', async 
 });
 
 test('a wrong code gets a message', async () => {
-  await renderSignedOut({ routes: { 'POST /auth/email': refuse(400, 'sign_in_code_invalid') } });
+  await renderSignedOut({ routes: { 'POST /auth/email': createErrorHandler(400, 'sign_in_code_invalid') } });
 
   await signInByEmail();
 
@@ -159,7 +159,7 @@ test('an address where no server answers is not saved', async () => {
 });
 
 test('a 401 returns to the sign-in screen', async () => {
-  await renderApp({ routes: { 'GET /orgs/:orgId/channels': refuse(401, 'session_invalid') } });
+  await renderApp({ routes: { 'GET /orgs/:orgId/channels': createErrorHandler(401, 'session_invalid') } });
 
   expect(await screen.findByRole('button', { name: 'Change server' })).toBeVisible();
 });

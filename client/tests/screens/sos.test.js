@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { dropConnection, refuse } from '../fakes/http';
+import { dropConnection, createErrorHandler } from '../fakes/http';
 import { buildLocation, createFakeLocation } from '../fakes/location';
 import { buildDirectSession } from '../helpers/direct-server';
 import { buildOrganisation, CHANNEL_ID } from '../helpers/fixtures';
@@ -127,7 +127,7 @@ describe('sending', () => {
 
   test('the sign-in screen reports an alert that a revoked session has left unsent', async () => {
     await renderSender({
-      routes: { [CREATE]: refuse(401, 'session_invalid'), 'GET /auth/providers': { items: [] } },
+      routes: { [CREATE]: createErrorHandler(401, 'session_invalid'), 'GET /auth/providers': { items: [] } },
     });
 
     expect(await screen.findByText(/^You were signed out before your SOS/)).toBeOnTheScreen();
@@ -198,7 +198,9 @@ describe('sending', () => {
   });
 
   test('a refusal gives its reason and offers the dialler', async () => {
-    const { adapters } = await renderSender({ routes: { [CREATE]: refuse(403, 'premium_required') } });
+    const { adapters } = await renderSender({
+      routes: { [CREATE]: createErrorHandler(403, 'premium_required') },
+    });
     expect(await screen.findByText('This needs the Premium plan.')).toBeOnTheScreen();
 
     await pressButton('Call 112');

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Linking } from 'react-native';
 
 import { getSelectedChannelId, selectChannel } from '~/redux/settings-slice';
 
-import { refuse } from '../fakes/http';
+import { createErrorHandler } from '../fakes/http';
 import { createFakeMicrophone } from '../fakes/microphone';
 import { createFakePlayback } from '../fakes/playback';
 import { buildChannel, CHANNEL_ID, ORG_ID } from '../helpers/fixtures';
@@ -235,7 +235,7 @@ describe('the channel', () => {
   });
 
   test('offers a retry when the recent list fails to load', async () => {
-    const routes = { 'GET /channels/:channelId/transmissions': refuse(403, 'forbidden') };
+    const routes = { 'GET /channels/:channelId/transmissions': createErrorHandler(403, 'forbidden') };
     const { http, pressControl } = await renderOnChannel({ routes });
     await screen.findByText("That didn't load");
     http.setRoutes(TRANSMISSION_ROUTES);

@@ -5,7 +5,7 @@ import { RENEWAL_INTERVAL_MS, RENEWAL_RETRY_DELAY_MS } from '~/session/renewal';
 import { REVOCATION_RETRY_DELAY_MS, REVOCATION_STORAGE_KEY } from '~/session/revocation-queue';
 import { SESSION_STORAGE_KEY } from '~/session/session';
 
-import { dropConnection, refuse } from '../fakes/http';
+import { dropConnection, createErrorHandler } from '../fakes/http';
 import { createTestRuntime, TOKEN } from '../helpers/create-test-runtime';
 import { buildUser, USER_ID } from '../helpers/fixtures';
 
@@ -56,7 +56,7 @@ test('a 401 erases the token, the cached data and the settings of that user', as
   });
   await runtime.queryClient.fetchQuery(getMeQuery(runtime.api));
   await flushWrites();
-  http.setRoutes({ 'GET /orgs': refuse(401, 'unauthorized') });
+  http.setRoutes({ 'GET /orgs': createErrorHandler(401, 'unauthorized') });
 
   await expect(runtime.api.get('/orgs')).rejects.toMatchObject({ status: 401 });
   await flushWrites();
@@ -72,7 +72,9 @@ test('a 401 erases the token, the cached data and the settings of that user', as
 });
 
 test('a 401 for an earlier token leaves the current session alone', async () => {
-  const { runtime } = await createTestRuntime({ routes: { 'GET /orgs': refuse(401, 'unauthorized') } });
+  const { runtime } = await createTestRuntime({
+    routes: { 'GET /orgs': createErrorHandler(401, 'unauthorized') },
+  });
 
   await runtime.api.get('/orgs', { headers: { Authorization: 'Bearer earlier' } }).catch(() => {});
 
@@ -125,7 +127,7 @@ describe('a sign-out that did not reach the server', () => {
     runtime.store.dispatch(updateSettings({ serverUrl: 'https://other.example.com' }));
     http.setRoutes({ 'POST /auth/refresh': { token: 'next-token' } });
     await runtime.session.signIn('next-token');
-    http.setRoutes({ 'POST /auth/sign-out': refuse(401, 'session_invalid') });
+    http.setRoutes({ 'POST /auth/sign-out': createErrorHandler(401, 'session_invalid') });
 
     adapters.network.setOnline(true);
     await flushWrites();

@@ -1,6 +1,6 @@
 import { findVisibleEntry, getEntryStatus } from '~/sos/entry-status';
 
-import { dropConnection, refuse } from '../fakes/http';
+import { dropConnection, createErrorHandler } from '../fakes/http';
 import { buildLocation } from '../fakes/location';
 import { createFakeStorage } from '../fakes/storage';
 import { createTestRuntime } from '../helpers/create-test-runtime';
@@ -90,9 +90,9 @@ test('reports a new position every 15 s, and stops after an hour', async () => {
 test.each([
   ['is dropped', dropConnection],
   ['hangs', hangRequest],
-  ['gets a server error', refuse(503, 'database_unavailable')],
-  ['is rate limited', refuse(429, 'rate_limited')],
-  ["gets a proxy's 403 page", refuse(403)],
+  ['gets a server error', createErrorHandler(503, 'database_unavailable')],
+  ['is rate limited', createErrorHandler(429, 'rate_limited')],
+  ["gets a proxy's 403 page", createErrorHandler(403)],
   ["gets a captive portal's page", '<html></html>'],
 ])('retries the same alert every 5 s while the request %s', async (_, handler) => {
   const phone = await startPhone({ routes: { [CREATE]: handler } });
@@ -160,7 +160,7 @@ describe('after a restart', () => {
 });
 
 test('keeps a refused alert on screen and stops retrying', async () => {
-  const phone = await startPhone({ routes: { [CREATE]: refuse(403, 'not_a_member') } });
+  const phone = await startPhone({ routes: { [CREATE]: createErrorHandler(403, 'not_a_member') } });
   await phone.sendAlert();
 
   await phone.advanceClock(60_000);
@@ -195,7 +195,7 @@ test('a later hold is queued, because the first alert may have been resolved unn
 test('an acknowledged alert does not hide the refusal of a newer one', async () => {
   const phone = await startPhone({ routes: { [CREATE]: answerWithOwnAlert(ACKNOWLEDGED) } });
   await phone.sendAlert();
-  phone.http.setRoutes({ [CREATE]: refuse(403, 'premium_required') });
+  phone.http.setRoutes({ [CREATE]: createErrorHandler(403, 'premium_required') });
 
   await phone.sendAlert();
 
@@ -206,7 +206,7 @@ test('a locked phone reports that a revoked session has left the alert unsent', 
   const phone = await startPhone({ routes: OFFLINE_ROUTES });
   await phone.sendAlert();
   phone.adapters.appState.setActive(false);
-  phone.http.setRoutes({ [CREATE]: refuse(401, 'session_invalid') });
+  phone.http.setRoutes({ [CREATE]: createErrorHandler(401, 'session_invalid') });
 
   await phone.advanceClock(5000);
 
@@ -239,7 +239,7 @@ test('a note written offline follows the alert', async () => {
 });
 
 test.each([
-  ['never arrived', refuse(404, 'sos_not_found')],
+  ['never arrived', createErrorHandler(404, 'sos_not_found')],
   ['arrived without an answer', ACCEPTING_ROUTES[CANCEL]],
 ])('cancelling a queued alert that %s removes it', async (_, handler) => {
   const phone = await startPhone({ routes: OFFLINE_ROUTES });
@@ -257,7 +257,7 @@ test.each([
 test('a cancellation that comes too late shows the alert as delivered', async () => {
   const phone = await startPhone({ routes: OFFLINE_ROUTES });
   await phone.sendAlert();
-  phone.http.setRoutes({ ...ACCEPTING_ROUTES, [CANCEL]: refuse(409, 'sos_cancel_expired') });
+  phone.http.setRoutes({ ...ACCEPTING_ROUTES, [CANCEL]: createErrorHandler(409, 'sos_cancel_expired') });
 
   phone.queue.cancelAlert(phone.getEntry().id);
   await flushFakeTimers();

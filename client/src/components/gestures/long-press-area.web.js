@@ -1,9 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
+import { PRIMARY_BUTTON } from '~/constants/dom';
 import { LONG_PRESS_MAX_DRIFT } from '~/constants/gestures';
-
-const PRIMARY_BUTTON = 0;
 
 /** Calls `onBegin` at a press on its one child, `onComplete` after `durationMs`, and `onEnd` in any case. */
 export function LongPressArea({ durationMs, onBegin, onComplete, onEnd, children }) {
