@@ -36,6 +36,8 @@ class RunningCluster(RunningServer):
     async def start(self):
         await super().start()
         await self.peer.start()
+        # Nodes resynchronise when they first hear each other, which would repeat a client's pending events.
+        await self.wait_until_idle()
 
     async def stop(self):
         await asyncio.gather(super().stop(), self.peer.stop())
