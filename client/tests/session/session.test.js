@@ -73,10 +73,11 @@ test('a 401 erases the token, the cached data and the settings of that user', as
 
 test('a 401 for an earlier token leaves the current session alone', async () => {
   const { runtime } = await createTestRuntime({
-    routes: { 'GET /orgs': createErrorHandler(401, 'unauthorized') },
+    routes: { 'GET /me/export': createErrorHandler(401, 'unauthorized') },
   });
 
-  await runtime.api.get('/orgs', { headers: { Authorization: 'Bearer earlier' } }).catch(() => {});
+  const request = runtime.api.get('/me/export', { headers: { Authorization: 'Bearer earlier' } });
+  await expect(request).rejects.toMatchObject({ status: 401 });
 
   expect(runtime.session.getSnapshot().status).toBe('signedIn');
 });
