@@ -4,13 +4,16 @@ import { View } from 'react-native';
 import { Banner } from '~/components/banner';
 import { EmptyState } from '~/components/empty-state';
 import { MemberLocationList } from '~/components/map/member-location-list';
+import { BarScrim } from '~/components/navigation/bar-scrim';
 import { QueryState } from '~/components/query-state';
+import { useBottomInset } from '~/hooks/use-bottom-inset';
 import { useSettings } from '~/hooks/use-settings';
 
 /** Covers the map with the member list, and says why when the map has no tiles. */
 export function MapListView({ query, entries, origin, tiles, insets, onSelect, onRequestConsent }) {
   const { t } = useTranslation();
   const { sharingOn } = useSettings();
+  const barInset = useBottomInset();
   const notices = {
     unconfigured: <Banner tone="accent" icon="map" message={t('map.noTiles.unconfigured')} />,
     failed: <Banner tone="accent" icon="map" message={t('map.noTiles.failed')} />,
@@ -45,6 +48,7 @@ export function MapListView({ query, entries, origin, tiles, insets, onSelect, o
           )}
         </QueryState>
       </View>
+      <BarScrim height={barInset} />
     </View>
   );
 }

@@ -1,12 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BarScrim } from '~/components/navigation/bar-scrim';
 import { TabList } from '~/components/navigation/tab-list';
 import { ScanBar } from '~/components/scan/scan-bar';
 import { TalkBar } from '~/components/talk/talk-bar';
 import { FLOATING_SHADOW, PAGE_PADDING } from '~/constants/theme';
-import { useTheme } from '~/contexts/theme-context';
 import { useHasConsole } from '~/hooks/use-has-console';
 import { useIsWide } from '~/hooks/use-is-wide';
 import { useTabs } from '~/hooks/use-tabs';
@@ -14,13 +13,11 @@ import { useTalkTarget } from '~/hooks/use-talk-target';
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', start: 0, end: 0, bottom: 0, pointerEvents: 'box-none' },
-  scrim: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });
 
 /** The talk bar and, on phones, the tab bar. Reports the height that they cover to `onHeightChange`. */
 export function FloatingBars({ onHeightChange }) {
   const insets = useSafeAreaInsets();
-  const { colors } = useTheme();
   const isWide = useIsWide();
   const { activeTab } = useTabs();
   const target = useTalkTarget();
@@ -30,13 +27,7 @@ export function FloatingBars({ onHeightChange }) {
 
   return (
     <View style={styles.container} onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}>
-      {hasBars && !activeTab?.isFullBleed ? (
-        <LinearGradient
-          colors={[`${colors.page}00`, colors.page]}
-          locations={[0, 0.4]}
-          style={styles.scrim}
-        />
-      ) : null}
+      {hasBars && !activeTab?.isFullBleed ? <BarScrim /> : null}
       {hasBars ? (
         <View
           className="w-full max-w-form gap-2 self-center px-3"
