@@ -32,6 +32,17 @@ async def test_socket_and_http_share_the_alert(team, sockets):
     assert (retry["note"], retry["channelKey"]) == ("First", team.channel_id)
 
 
+async def test_socket_event_with_every_documented_field_reaches_a_supervisor(team, clock, sockets):
+    supervisor = await sockets.connect(team.supervisor, team.org_id)
+    sender = await sockets.connect(team.member, team.org_id)
+    fields = {"id": str(uuid4()), "note": "Leg hurts", "lat": 1.5, "lng": 2.5, "channelKey": team.channel_id}
+
+    await sender.send("sos", **fields, createdAt=clock.get_time().isoformat())
+
+    alert = (await supervisor.receive("sos.state"))["alert"]
+    assert {name: alert[name] for name in fields} == fields
+
+
 async def test_id_of_another_users_alert_is_refused(team):
     alert = await send_alert(team)
 
