@@ -61,7 +61,7 @@ test('a direct talk carries speech both ways, to nobody else, survives a reload 
 }) => {
   const owner = await connectSocket(team.owner);
   await owner.joinChannel(team.channelId);
-  const { callerPage, calleePage } = await startRing({ recordAudio: true });
+  const { callerPage, calleePage } = await startRing({ recordAudio: true, reducedMotion: 'reduce' });
 
   await calleePage.keyboard.press('Space');
   for (const page of [callerPage, calleePage]) await expect(getButton(page, 'End')).toBeVisible();
