@@ -6,7 +6,12 @@ import { ROOT_DIRECTORY } from '../../dev/support/environment.mjs';
 const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'client/dist');
 
 function readBundleFiles(platform, extension) {
-  const directory = path.join(EXPORT_DIRECTORY, '_expo/static/js', platform);
+  const directory = path.join(
+    EXPORT_DIRECTORY,
+    platform === 'web' ? '' : 'phones',
+    '_expo/static/js',
+    platform,
+  );
   return readdirSync(directory)
     .filter((name) => name.endsWith(extension))
     .map((name) => readFileSync(path.join(directory, name), 'utf8'));
