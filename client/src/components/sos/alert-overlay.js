@@ -29,43 +29,46 @@ export function AlertOverlay({ alert, otherAlerts }) {
 
   return (
     <OverlayModal label={t('sos.alert.title', { name: getSenderName(alert, t) })} onClose={hideAlert}>
-      <DarkTheme>
-        <LinearGradient colors={GRADIENTS.sos} locations={GRADIENT_STOPS} style={StyleSheet.absoluteFill} />
-        <View
-          key={alert.id}
-          testID="sos-alert"
-          className="w-full max-w-form flex-1 gap-3 self-center px-4"
-          style={{ marginTop: insets.top, paddingBottom: insets.bottom + PAGE_PADDING }}
-        >
-          <ScrollView contentContainerStyle={{ flexGrow: 1 }} tabIndex={0}>
-            <AlertSummary alert={alert} />
-          </ScrollView>
-          {organisation ? (
-            <OrganisationContext value={organisation}>
-              <AlertActions alert={alert} />
-            </OrganisationContext>
-          ) : null}
-          <View className="absolute end-2 top-2">
-            <IconButton
-              icon="chevron-down"
-              iconSize={24}
-              variant="plain"
-              label={t('sos.alert.minimise')}
-              onPress={hideAlert}
-            />
-          </View>
-          {nextAlert ? (
-            <View className="absolute start-3 top-2">
-              <Button
-                variant="secondary"
-                size="compact"
-                label={t('sos.alert.more', { count: otherAlerts.length })}
-                onPress={() => receiver.presentAlert(nextAlert.id)}
+      {/* A browser focuses the first focusable element, which would otherwise be the outlined summary. */}
+      <View tabIndex={-1} className="flex-1 web:outline-none">
+        <DarkTheme>
+          <LinearGradient colors={GRADIENTS.sos} locations={GRADIENT_STOPS} style={StyleSheet.absoluteFill} />
+          <View
+            key={alert.id}
+            testID="sos-alert"
+            className="w-full max-w-form flex-1 gap-3 self-center px-4"
+            style={{ marginTop: insets.top, paddingBottom: insets.bottom + PAGE_PADDING }}
+          >
+            <ScrollView contentContainerStyle={{ flexGrow: 1 }} tabIndex={0}>
+              <AlertSummary alert={alert} />
+            </ScrollView>
+            {organisation ? (
+              <OrganisationContext value={organisation}>
+                <AlertActions alert={alert} />
+              </OrganisationContext>
+            ) : null}
+            <View className="absolute end-2 top-2">
+              <IconButton
+                icon="chevron-down"
+                iconSize={24}
+                variant="plain"
+                label={t('sos.alert.minimise')}
+                onPress={hideAlert}
               />
             </View>
-          ) : null}
-        </View>
-      </DarkTheme>
+            {nextAlert ? (
+              <View className="absolute start-3 top-2">
+                <Button
+                  variant="secondary"
+                  size="compact"
+                  label={t('sos.alert.more', { count: otherAlerts.length })}
+                  onPress={() => receiver.presentAlert(nextAlert.id)}
+                />
+              </View>
+            ) : null}
+          </View>
+        </DarkTheme>
+      </View>
     </OverlayModal>
   );
 }
