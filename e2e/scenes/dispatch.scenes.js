@@ -145,7 +145,7 @@ test('sending a broadcast', async ({ team, openOnYard, joinChannel, captureScree
   await captureScreen(page, 'broadcast');
   await pressPttButton(page);
   await expect(page.getByText(REPORTED_DURATION_TEXT)).toBeVisible();
-  await captureScreen(page, 'broadcast-live', ['dark']);
+  await captureScreen(page, 'broadcast-live');
   await page.mouse.up();
   await expect(page.getByText('Delivered to 2 of 6')).toBeVisible();
   await captureScreen(page, 'broadcast-report', PHONE_VARIANTS);

@@ -49,7 +49,7 @@ test('team on the map', async ({ api, openApp, connectSocket, captureScreen }) =
   const page = await openApp({ user: maya, ...SHARING_DEVICE, settings });
   await expect(page.getByRole('button', { name: /^Maya Okafor/ })).toBeVisible();
   await page.getByRole('button', { name: 'Show everyone' }).click();
-  await captureScreen(page, 'team', ALL_VARIANTS);
+  await captureScreen(page, 'team', ['light', 'dark', 'desktop', 'desktop-dark']);
 
   const stopTransmission = await socket.startTransmission(yard.id);
   await expect(page.getByRole('button', { name: /^Luis Bravo, Talking/ })).toBeVisible();
@@ -64,6 +64,15 @@ test('team on the map', async ({ api, openApp, connectSocket, captureScreen }) =
   await page.getByRole('button', { name: 'Show as a list' }).click();
   await expect(page.getByText('Nina Berg')).toBeAttached();
   await captureScreen(page, 'list', ALL_VARIANTS);
+});
+
+// A resize keeps the camera, so the group is fitted at the size that is captured.
+test('team on a narrow screen', async ({ api, openApp, captureScreen }) => {
+  const { maya, yard } = await createCouriers(api);
+  const settings = { sharingOn: true, selectedChannelIds: { [maya.orgId]: yard.id } };
+  const page = await openApp({ user: maya, ...SHARING_DEVICE, settings, viewport: VIEWPORTS.narrow });
+  await page.getByRole('button', { name: 'Show everyone' }).click();
+  await captureScreen(page, 'team', ['narrow']);
 });
 
 test('member sheet on a short screen', async ({ api, openApp, captureScreen }) => {

@@ -89,7 +89,7 @@ test('ride mode and the hold', async ({ api, openApp, captureScreen }) => {
   });
   await pressSosButton(page);
   await expect(page.getByText('Keep holding')).toBeVisible();
-  await captureScreen(page, 'hold', ['light']);
+  await captureScreen(page, 'hold');
 });
 
 test('free plan', async ({ api, openApp, captureScreen }) => {

@@ -226,7 +226,7 @@ test('the talk bar and ride mode', async ({ api, openApp, connectSocket, capture
 
   await page.keyboard.down('Space');
   await expect(getButton(page, 'Release to listen')).toBeVisible();
-  await captureScreen(page, 'ride-transmitting', ['narrow']);
+  await captureScreen(page, 'ride-transmitting', ['light', 'dark', 'narrow']);
   await page.keyboard.up('Space');
   await expect(getButton(page, 'Hold to talk')).toBeVisible();
 
