@@ -43,14 +43,14 @@ export function ChannelRow({ channel, isSelected, isScanned, nowMs, onPress }) {
   const speakingIndicator = (
     <View className="flex-row items-center gap-2">
       <LevelBars size="small" />
-      <Text variant="caption" tone="receiving" numberOfLines={1} className="shrink">
+      <Text variant="caption" tone="receiving" numberOfLines={2} className="shrink">
         {activityText}
       </Text>
     </View>
   );
   const missedIndicator =
     missedCount > 0 ? (
-      <Text variant="caption" tone="warning" numberOfLines={1}>
+      <Text variant="caption" tone="warning" numberOfLines={2}>
         {t('scan.missedActivity', { count: missedCount, activity: activityText })}
       </Text>
     ) : null;

@@ -78,7 +78,7 @@ export function DashboardMap({ dashboard, hasBackButton, topInset = 0, bottomIns
         className="flex-1 justify-between gap-2 px-3"
         style={{ paddingTop: topInset + PAGE_PADDING, paddingBottom: bottomInset + PAGE_PADDING }}
       >
-        <View pointerEvents="box-none" className="gap-2">
+        <View pointerEvents="box-none" className="gap-3">
           <DashboardToolbar
             dashboard={dashboard}
             hasBackButton={hasBackButton}
