@@ -1,4 +1,4 @@
-import { formatDuration, formatRelativeTime, formatTimeOrDate } from '~/utils/format-time';
+import { formatDuration, formatRelativeTime, formatTimeOrDate, getRegionalLocale } from '~/utils/format-time';
 
 const NOW_MS = new Date(2027, 0, 11, 12).getTime();
 const formatKey = (key, { count } = {}) => [key, count];
@@ -25,4 +25,15 @@ test.each([
 test('shows the time for today and the date for yesterday', () => {
   expect(formatTimeOrDate(new Date(2027, 0, 11, 10, 41), NOW_MS, 'en-GB')).toBe('10:41');
   expect(formatTimeOrDate(new Date(2027, 0, 10, 23, 59), NOW_MS, 'en-GB')).toBe('10 Jan');
+});
+
+test.each([
+  ['GB', /^15:41$/],
+  ['US', /^3:41\sPM$/],
+  [null, /^3:41\sPM$/],
+  ['', /^3:41\sPM$/],
+])('formats an English time in region %p as %s', (regionCode, expectedPattern) => {
+  const locale = getRegionalLocale('en', regionCode);
+
+  expect(formatTimeOrDate(new Date(2027, 0, 11, 15, 41), NOW_MS, locale)).toMatch(expectedPattern);
 });

@@ -14,6 +14,7 @@ import { MutationDialog } from '~/components/mutation-dialog';
 import { SettingsRow } from '~/components/settings-row';
 import { Text } from '~/components/text';
 import { useRuntime } from '~/contexts/runtime-context';
+import { useDateLocale } from '~/hooks/use-date-locale';
 import { useErrorToast } from '~/hooks/use-error-toast';
 import { showToast } from '~/redux/toasts-slice';
 import { formatDate } from '~/utils/format-time';
@@ -25,7 +26,8 @@ const QR_QUIET_ZONE = 20;
 
 /** `invite` as a QR code, a code and a link, with the control that revokes it. */
 export function InviteDetails({ invite }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const dateLocale = useDateLocale();
   const dispatch = useDispatch();
   const { sharing } = useRuntime().adapters;
   const organisation = useOrganisation();
@@ -70,7 +72,7 @@ export function InviteDetails({ invite }) {
         <Text variant="callout" tone="muted" className="text-center">
           {t('admin.invites.validity', {
             count: invite.usesLeft,
-            date: formatDate(invite.expiresAt, i18n.language),
+            date: formatDate(invite.expiresAt, dateLocale),
           })}
         </Text>
         {isSupervisor(invite) ? <Badge icon="shield" label={t('admin.invite.supervisor')} /> : null}

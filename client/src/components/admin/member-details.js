@@ -12,6 +12,7 @@ import { MutationDialog } from '~/components/mutation-dialog';
 import { Section } from '~/components/section';
 import { SettingsRow } from '~/components/settings-row';
 import { Text } from '~/components/text';
+import { useDateLocale } from '~/hooks/use-date-locale';
 import { useErrorToast } from '~/hooks/use-error-toast';
 import { useSession } from '~/hooks/use-session';
 import { formatDate } from '~/utils/format-time';
@@ -23,7 +24,8 @@ import { RoleRow } from './role-row';
 
 /** A supervisor's controls for `member`: direct talk, role, private channels and removal. */
 export function MemberDetails({ member }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const dateLocale = useDateLocale();
   const organisation = useOrganisation();
   const { userId } = useSession();
   const showErrorToast = useErrorToast();
@@ -33,7 +35,7 @@ export function MemberDetails({ member }) {
   const [isRemoveDialogOpen, setIsRemoveDialogOpen] = useState(false);
 
   const name = member.displayName ?? t('admin.members.unnamed');
-  const joinedText = t('admin.member.joined', { date: formatDate(member.joinedAt, i18n.language) });
+  const joinedText = t('admin.member.joined', { date: formatDate(member.joinedAt, dateLocale) });
   const canChangeRole = isOwner(organisation) && !isOwner(member);
 
   return (

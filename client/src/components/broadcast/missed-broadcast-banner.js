@@ -8,6 +8,7 @@ import { IconButton } from '~/components/icon-button';
 import { IconTile } from '~/components/icon-tile';
 import { Text } from '~/components/text';
 import { useRuntime } from '~/contexts/runtime-context';
+import { useDateLocale } from '~/hooks/use-date-locale';
 import { useNow } from '~/hooks/use-now';
 import { useReplays } from '~/hooks/use-replays';
 import { useSpeaker } from '~/hooks/use-speaker';
@@ -17,14 +18,15 @@ import { formatDuration, formatTimeOrDate } from '~/utils/format-time';
 
 /** Describes the newest of the missed `broadcasts`, and plays it if this device received its audio. */
 export function MissedBroadcastBanner({ broadcasts }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const dateLocale = useDateLocale();
   const { radio } = useRuntime();
   const dispatch = useDispatch();
   const { id: orgId } = useOrganisation();
   const [{ senderId, startedAtMs, durationMs }] = broadcasts;
   const { name } = useSpeaker(senderId);
   const replay = useReplays(BROADCAST_KEY).find(({ grantedAt }) => grantedAt === startedAtMs);
-  const time = formatTimeOrDate(startedAtMs, useNow(60_000), i18n.language);
+  const time = formatTimeOrDate(startedAtMs, useNow(60_000), dateLocale);
   const count = broadcasts.length;
 
   return (

@@ -8,6 +8,7 @@ import { ListRow } from '~/components/list-row';
 import { Text } from '~/components/text';
 import { getPeerId } from '~/direct/calls';
 import { useCallPeer } from '~/hooks/use-call-peer';
+import { useDateLocale } from '~/hooks/use-date-locale';
 import { useSession } from '~/hooks/use-session';
 import { useStartDirectTalk } from '~/hooks/use-start-direct-talk';
 import { formatDuration, formatTimeOrDate } from '~/utils/format-time';
@@ -32,13 +33,14 @@ function getOutcome({ state, acceptedAt, endedAt }, { isIncoming, t }) {
 
 /** One entry of the recent list. A press rings the other party, or returns to the open call with them. */
 export function RecentCallRow({ directSession, onlineUserIds, nowMs }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const dateLocale = useDateLocale();
   const { userId } = useSession();
   const { startDirectTalk, pendingUserId } = useStartDirectTalk();
   const peerId = getPeerId(directSession, userId);
   const peer = useCallPeer({ orgId: directSession.orgId, peerId });
   const outcome = getOutcome(directSession, { isIncoming: directSession.userB === userId, t });
-  const time = formatTimeOrDate(directSession.createdAt, nowMs, i18n.language);
+  const time = formatTimeOrDate(directSession.createdAt, nowMs, dateLocale);
   const adminLabel = directSession.kind === 'adminCall' ? t('direct.kind.adminCall') : null;
 
   return (

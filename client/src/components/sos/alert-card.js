@@ -17,12 +17,14 @@ import { useAlertActions } from '~/components/sos/use-alert-actions';
 import { Text } from '~/components/text';
 import { Touchable } from '~/components/touchable';
 import { useRuntime } from '~/contexts/runtime-context';
+import { useDateLocale } from '~/hooks/use-date-locale';
 import { useNow } from '~/hooks/use-now';
 import { joinDetails } from '~/utils/join-details';
 
 /** An active alert in the inbox. Its heading opens the full-screen alert. */
 export function AlertCard({ alert }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const dateLocale = useDateLocale();
   const { receiver } = useRuntime().sos;
   const actions = useAlertActions(alert);
   const age = formatAlertAge(alert, useNow(1000), t);
@@ -58,7 +60,7 @@ export function AlertCard({ alert }) {
       {alert.note ? <Text variant="callout">{t('sos.alert.note', { note: alert.note })}</Text> : null}
       {isOpen ? null : (
         <Text variant="caption" tone="receiving">
-          {formatAcknowledgement(alert, t, i18n.language)}
+          {formatAcknowledgement(alert, t, dateLocale)}
         </Text>
       )}
       {actions.errorMessage ? <Banner tone="danger" message={actions.errorMessage} /> : null}

@@ -13,6 +13,7 @@ import {
 } from '~/components/sos/alert-text';
 import { Text } from '~/components/text';
 import { useAlertPositions } from '~/hooks/use-alert-positions';
+import { useDateLocale } from '~/hooks/use-date-locale';
 import { useLocationFormat } from '~/hooks/use-location-format';
 import { useNow } from '~/hooks/use-now';
 import { useSettings } from '~/hooks/use-settings';
@@ -22,13 +23,14 @@ const SHORT_WINDOW_HEIGHT = 700;
 
 /** Who needs help, where and why. */
 export function AlertSummary({ alert }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const dateLocale = useDateLocale();
   const { selectedOrgId } = useSettings();
   const { formatDistance } = useLocationFormat();
   const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const nowMs = useNow(1000);
   const { fix, distanceM } = useAlertPositions(alert, nowMs);
-  const acknowledgement = formatAcknowledgement(alert, t, i18n.language);
+  const acknowledgement = formatAcknowledgement(alert, t, dateLocale);
   const avatarSize = isShort ? 56 : 96;
   const getHaloStyle = (ratio) => ({ width: avatarSize * ratio, height: avatarSize * ratio });
 

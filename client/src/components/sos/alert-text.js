@@ -22,10 +22,10 @@ export function formatAlertAge(alert, nowMs, t) {
 }
 
 /** Returns who acknowledged `alert` and when, or null. */
-export function formatAcknowledgement(alert, t, language) {
+export function formatAcknowledgement(alert, t, dateLocale) {
   if (!alert.acknowledgedAt) return null;
   return t('sos.alert.acknowledgedBy', {
     name: alert.ackByName ?? t('sos.unknownSupervisor'),
-    time: formatClockTime(alert.acknowledgedAt, language),
+    time: formatClockTime(alert.acknowledgedAt, dateLocale),
   });
 }

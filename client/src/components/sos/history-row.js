@@ -6,19 +6,18 @@ import { Badge } from '~/components/badge';
 import { Card } from '~/components/card';
 import { formatAcknowledgement, getAvatarProps, getSenderName } from '~/components/sos/alert-text';
 import { Text } from '~/components/text';
+import { useDateLocale } from '~/hooks/use-date-locale';
 import { formatClockTime, formatDate } from '~/utils/format-time';
 import { joinDetails } from '~/utils/join-details';
 
 /** A closed alert, with who did what and when. */
 export function HistoryRow({ alert }) {
-  const {
-    t,
-    i18n: { language },
-  } = useTranslation();
+  const { t } = useTranslation();
+  const dateLocale = useDateLocale();
   const isResolved = alert.state === 'resolved';
-  const time = formatClockTime(alert.closedAt, language);
+  const time = formatClockTime(alert.closedAt, dateLocale);
   const events = [
-    formatAcknowledgement(alert, t, language),
+    formatAcknowledgement(alert, t, dateLocale),
     isResolved
       ? t('sos.history.resolvedBy', { name: alert.resolvedByName ?? t('sos.unknownSupervisor'), time })
       : t('sos.history.cancelledAt', { time }),
@@ -34,8 +33,8 @@ export function HistoryRow({ alert }) {
           </Text>
           <Text variant="caption" tone="muted">
             {joinDetails(
-              formatDate(alert.createdAt, language),
-              formatClockTime(alert.createdAt, language),
+              formatDate(alert.createdAt, dateLocale),
+              formatClockTime(alert.createdAt, dateLocale),
               alert.channelName,
             )}
           </Text>

@@ -5,6 +5,7 @@ import { Avatar } from '~/components/avatar';
 import { IconButton } from '~/components/icon-button';
 import { Text } from '~/components/text';
 import { useRuntime } from '~/contexts/runtime-context';
+import { useDateLocale } from '~/hooks/use-date-locale';
 import { useRadio } from '~/hooks/use-radio';
 import { useSpeaker } from '~/hooks/use-speaker';
 import { formatDuration, formatTimeOrDate } from '~/utils/format-time';
@@ -14,11 +15,12 @@ import { formatDuration, formatTimeOrDate } from '~/utils/format-time';
  * `source` names its channel in a list of several.
  */
 export function TransmissionRow({ transmission, replay, nowMs, hasReplayColumn, source }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const dateLocale = useDateLocale();
   const { radio } = useRuntime();
   const speaker = useSpeaker(transmission.speakerId);
   const isPlaying = useRadio((snapshot) => Boolean(replay) && snapshot.receiving?.replayId === replay.id);
-  const time = formatTimeOrDate(transmission.startedAt, nowMs, i18n.language);
+  const time = formatTimeOrDate(transmission.startedAt, nowMs, dateLocale);
   const details = [
     transmission.kind === 'broadcast' ? t('broadcast.title') : source,
     replay?.isMissed && t('talk.recent.missed'),
