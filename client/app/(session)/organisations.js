@@ -15,12 +15,14 @@ import { OrganisationRow } from '~/components/organisation/organisation-row';
 import { QueryState } from '~/components/query-state';
 import { Screen } from '~/components/screen';
 import { Section } from '~/components/section';
+import { useRuntime } from '~/contexts/runtime-context';
 import { useSettings } from '~/hooks/use-settings';
-import { selectOrganisation, updateSettings } from '~/redux/settings-slice';
+import { updateSettings } from '~/redux/settings-slice';
 
 export default function OrganisationsScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { navigation } = useRuntime();
   const { selectedOrgId, pendingInviteCode } = useSettings();
   const organisationsQuery = useOrganisations();
   const createOrganisation = useCreateOrganisation();
@@ -33,8 +35,8 @@ export default function OrganisationsScreen() {
 
   function enterOrganisation({ id }) {
     closeDialog();
-    dispatch(selectOrganisation(id));
-    router.dismissTo('/');
+    if (id === selectedOrgId) router.dismissTo('/');
+    else navigation.openScreen({ orgId: id });
   }
 
   const header = (
