@@ -7,6 +7,7 @@ import { LockedFeature } from '~/components/locked-feature';
 import { QueryState } from '~/components/query-state';
 import { Text } from '~/components/text';
 import { Toast } from '~/components/toast';
+import { OrganisationContext } from '~/contexts/organisation-context';
 import ui from '~/lang/en/ui.json';
 
 const i18n = createInstance();
@@ -23,9 +24,11 @@ beforeEach(() => jest.useFakeTimers());
 test('a locked control explains the feature instead of running it', async () => {
   const onPress = jest.fn();
   await renderTranslated(
-    <LockedFeature isLocked title="Broadcast" description="Talk to every channel.">
-      <Button label="Broadcast" onPress={onPress} />
-    </LockedFeature>,
+    <OrganisationContext value={{ plan: 'free', role: 'member' }}>
+      <LockedFeature isLocked title="Broadcast" description="Talk to every channel.">
+        <Button label="Broadcast" onPress={onPress} />
+      </LockedFeature>
+    </OrganisationContext>,
   );
 
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Broadcast, needs Premium' })));
