@@ -4,6 +4,8 @@ import { VIEWPORTS } from './support/viewports.js';
 export default defineConfig({
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
+  // Audio runs in real time, so a stall of a shared CI machine can fail a test. The report marks it as flaky.
+  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
