@@ -46,7 +46,7 @@ export function DirectTalkView({ call }) {
         <Header title={name} subtitle={<CallSubtitle call={call} />} backHref="/direct">
           <Button
             size="compact"
-            variant="danger"
+            variant="secondary"
             icon="phone-off"
             label={t('direct.end')}
             onPress={endCall}
