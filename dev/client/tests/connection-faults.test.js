@@ -1,10 +1,6 @@
 import { createFakeAdapters } from '@walkie/client/tests/fakes';
-import {
-  buildFrame,
-  DEFAULT_CONFIG,
-  flushPromises,
-  getLabels,
-} from '@walkie/client/tests/helpers/create-test-radio';
+import { buildFrame, DEFAULT_CONFIG, getLabels } from '@walkie/client/tests/helpers/create-test-radio';
+import { flushPromises } from '@walkie/client/tests/helpers/flush';
 import WebSocket from 'ws';
 
 import { createSocketFactory } from '~/adapters/socket';
