@@ -3,6 +3,7 @@ import { expect, test } from '../support/fixtures.js';
 import { getGeolocation } from '../support/location-fixes.js';
 import { waitForPush } from '../support/pushes.js';
 import { holdSosButton, postAlert, pressSosButton } from '../support/sos-screen.js';
+import { enableAudio } from '../support/talk-screen.js';
 
 async function createTeam(api) {
   const { users, channels } = await api.createTeam({
