@@ -40,7 +40,7 @@ test('sending', async ({ api, openApp, captureScreen, consoleErrors }) => {
 
   await maya.patch(`/orgs/${maya.orgId}`, { plan: 'free' });
   await page.context().setOffline(false);
-  await expect(page.getByText('SOS not sent')).toBeVisible();
+  await expect(page.getByRole('region', { name: 'SOS not sent' })).toBeVisible();
   await captureScreen(page, 'refused', PHONE_VARIANTS);
   await maya.patch(`/orgs/${maya.orgId}`, { plan: 'premium' });
   await getButton(page, 'Try again').click();

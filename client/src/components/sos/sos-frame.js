@@ -1,7 +1,8 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { loadJoi } from '~/api/load-joi';
 import { AlertOverlay } from '~/components/sos/alert-overlay';
 import { HoldProgress } from '~/components/sos/hold-progress';
 import { IncomingBanner } from '~/components/sos/incoming-banner';
@@ -24,6 +25,12 @@ export function SosFrame({ children }) {
   const hasBanner = ownEntry !== null || incomingAlerts.length > 0;
   // The first banner covers the top safe area, so whatever is below it must not add that inset again.
   const contentInsets = useMemo(() => (hasBanner ? { ...insets, top: 0 } : insets), [insets, hasBanner]);
+
+  // The note of a queued alert is validated offline, when a browser can no longer download Joi.
+  // After a failure here, the form tries again and shows the error.
+  useEffect(() => {
+    loadJoi().catch(() => {});
+  }, []);
 
   return (
     <View className="flex-1">
