@@ -1,13 +1,11 @@
 import { readRecording } from '../support/audio-recorder.js';
-import { getAudibleSegments, measureCorrelation } from '../support/correlation.js';
+import { getAudibleSegments, measureCorrelation, MIN_CAPTURE_CORRELATION } from '../support/correlation.js';
 import { expect, test as base } from '../support/fixtures.js';
 import { enableAudio, pressPttButton, waitForPttLabel } from '../support/talk-screen.js';
 
 const RING_TIMEOUT_MS = 30_000;
 const SILENCE_TIMEOUT_MS = 60_000;
 const MIN_AUDIBLE_SEGMENT_COUNT = 9;
-/** The lossy codec gives about 0.9, and unrelated speech under 0.4. */
-const MIN_CAPTURE_CORRELATION = 0.6;
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 

@@ -1,12 +1,10 @@
 import { readRecording } from '../support/audio-recorder.js';
-import { measureCorrelation } from '../support/correlation.js';
+import { measureCorrelation, MIN_CAPTURE_CORRELATION } from '../support/correlation.js';
 import { expect, test } from '../support/fixtures.js';
 import { listPushes, waitForPush } from '../support/pushes.js';
 import { enableAudio, pressPttButton, waitForPttLabel } from '../support/talk-screen.js';
 import { VIEWPORTS } from '../support/viewports.js';
 
-/** The lossy codec gives about 0.9, and unrelated speech under 0.4. */
-const MIN_CAPTURE_CORRELATION = 0.6;
 /** Four pages that animate without a GPU starve the audio threads. */
 const RECORDING_DEVICE = { recordAudio: true, reducedMotion: 'reduce' };
 

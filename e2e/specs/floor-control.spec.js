@@ -1,12 +1,15 @@
 import { readRecording } from '../support/audio-recorder.js';
-import { getAudibleSegments, measureCorrelation, measureLatencyMs } from '../support/correlation.js';
+import {
+  getAudibleSegments,
+  measureCorrelation,
+  measureLatencyMs,
+  MIN_CAPTURE_CORRELATION,
+} from '../support/correlation.js';
 import { expect, test as base } from '../support/fixtures.js';
 import { readSpeechSamples } from '../support/speech.js';
 import { enableAudio, getPttButton, pressPttButton, waitForPttLabel } from '../support/talk-screen.js';
 
 const MIN_AUDIBLE_SEGMENT_COUNT = 9;
-/** The lossy codec gives about 0.9, and unrelated speech under 0.4. */
-const MIN_CAPTURE_CORRELATION = 0.6;
 /** Shorter than the heartbeat timeout, so that the speaker's frames renew the floor between steps. */
 const CLOCK_STEP_MS = 1000;
 

@@ -1,5 +1,8 @@
 import { SAMPLE_RATE_HZ } from './speech.js';
 
+/** Between output and capture, the lossy codec gives about 0.9, and unrelated speech under 0.4. */
+export const MIN_CAPTURE_CORRELATION = 0.6;
+
 const SEGMENT_SAMPLE_COUNT = 0.4 * SAMPLE_RATE_HZ;
 /** The delay changes during a transmission, so it is measured on shorter segments. */
 const LATENCY_SEGMENT_SAMPLE_COUNT = 0.2 * SAMPLE_RATE_HZ;
